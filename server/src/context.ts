@@ -1,0 +1,11 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import type { DatabaseConnection } from './database/connection.js';
+import type { PushGateway } from './features/push/gateway.js';
+
+/** The dependencies of routes and jobs. */
+export interface AppContext extends DatabaseConnection {
+  config: Config;
+  logger: Logger;
+  pushGateway: PushGateway;
+}

@@ -1,0 +1,22 @@
+import type { Generated } from 'kysely';
+import type { DevicePlatform } from '../../http/generated/types.gen.js';
+
+export interface AlertTables {
+  alerts: {
+    id: Generated<string>;
+    userId: string;
+    incidentId: string;
+    profileId: string | null;
+    revision: number;
+    createdAt: Generated<string>;
+    updatedAt: Generated<string>;
+    readAt: string | null;
+  };
+  devices: {
+    token: string;
+    platform: DevicePlatform;
+    userId: string;
+    sessionId: string | null;
+    registeredAt: Generated<string>;
+  };
+}

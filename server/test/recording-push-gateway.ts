@@ -1,0 +1,3 @@
+export function createRecordingPushGateway() {
+  return { reset() {}, async close() {} };
+}
