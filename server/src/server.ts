@@ -25,7 +25,7 @@ export async function startServer({ config, logger, pushGateway, ...appOptions }
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await once(httpServer.close(), 'close');
-      await pushGateway.close();
+      pushGateway.close();
       await connection.pool.end();
     },
   };

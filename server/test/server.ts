@@ -19,6 +19,7 @@ export const TEST_ENVIRONMENT = {
 async function deleteTestData(database: Database): Promise<void> {
   await sql`
     delete from graphile_worker._private_jobs;
+    delete from push_deliveries;
     delete from incidents;
     delete from users;
     delete from organisations;

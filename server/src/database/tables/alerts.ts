@@ -13,10 +13,26 @@ export interface AlertTables {
     readAt: string | null;
   };
   devices: {
+    id: Generated<string>;
     token: string;
     platform: DevicePlatform;
     userId: string;
     sessionId: string | null;
     registeredAt: Generated<string>;
+  };
+  pushDeliveries: {
+    incidentId: string;
+    revision: number;
+    userId: string;
+    deviceId: string;
+    sentAt: string | null;
+    failureReason: string | null;
+  };
+  pushTotals: {
+    incidentId: string;
+    revision: number;
+    pushedCount: number;
+    failedCount: number;
+    lastSentAt: string | null;
   };
 }

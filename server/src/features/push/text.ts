@@ -1,0 +1,42 @@
+import type { ClosureReason, IncidentStatus, PushText } from '../../http/generated/types.gen.js';
+
+interface PushTextSource {
+  title: string;
+  advice: string;
+  threatLevel: number;
+  locationLabel: string;
+  status: IncidentStatus;
+  closureReason: ClosureReason | null;
+}
+
+const LEVEL_NAMES = ['Low', 'Moderate', 'Medium', 'High', 'Extreme'];
+
+/** Keeps a payload with the longest title and device token under the providers' 4,096 bytes. */
+const MAX_BODY_BYTE_COUNT = 1500;
+
+const graphemeSegmenter = new Intl.Segmenter();
+
+function countJsonBytes(text: string): number {
+  return Buffer.byteLength(JSON.stringify(text)) - '""'.length;
+}
+
+function truncateBody(body: string): string {
+  let byteCount = 0;
+  for (const { segment, index } of graphemeSegmenter.segment(body)) {
+    byteCount += countJsonBytes(segment);
+    if (byteCount > MAX_BODY_BYTE_COUNT) return `${body.slice(0, index)}…`;
+  }
+  return body;
+}
+
+/** A closure omits the advice, so that an all-clear never reads as a new threat. */
+export function buildPushText(incident: PushTextSource): PushText {
+  const { title, advice, threatLevel, locationLabel, status, closureReason } = incident;
+  if (status === 'closed') {
+    return closureReason === 'retracted'
+      ? { title: `Withdrawn: ${title}`, body: `${locationLabel}. This report has been withdrawn.` }
+      : { title: `Closed: ${title}`, body: `${locationLabel}. This incident is resolved.` };
+  }
+  const prefix = status === 'updated' ? 'Update' : LEVEL_NAMES[threatLevel - 1];
+  return { title: `${prefix}: ${title}`, body: truncateBody(`${locationLabel}. ${advice}`) };
+}
