@@ -15,9 +15,17 @@ create table incidents (
   occurred_at timestamptz(3) not null,
   published_at timestamptz(3),
   created_at timestamptz(3) not null default now(),
-  updated_at timestamptz(3) not null default now()
+  updated_at timestamptz(3) not null default now(),
+  idempotency_key text,
+  -- These identify a retry of the request that created the incident, and of its latest change.
+  create_request_hash text,
+  patch_request_hash text,
+  unique (author_id, idempotency_key)
 );
 create index on incidents (updated_at, id);
+create index on incidents (status, updated_at, id);
+create index on incidents (updated_at, id) where status in ('published', 'updated');
+create index on incidents using gist (point(lon, lat)) where status in ('published', 'updated');
 create index on incidents (country_code, updated_at) where status in ('published', 'updated');
 
 create table incident_revisions (

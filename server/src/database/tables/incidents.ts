@@ -23,6 +23,9 @@ export interface IncidentTables {
     publishedAt: string | null;
     createdAt: Generated<string>;
     updatedAt: Generated<string>;
+    idempotencyKey: string | null;
+    createRequestHash: string | null;
+    patchRequestHash: string | null;
   };
   incidentRevisions: IncidentColumns & {
     incidentId: string;

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { AreaType } from '../../http/generated/types.gen.js';
 
 export interface ProfileTables {
@@ -14,13 +14,14 @@ export interface ProfileTables {
     userId: string;
     name: string;
     areaType: AreaType;
+    areaName: string | null;
     countryCode: string | null;
     lat: number | null;
     lon: number | null;
     radiusKm: number | null;
     minThreat: number;
     enabled: Generated<boolean>;
-    bounds: string | null;
+    bounds: GeneratedAlways<string | null>;
     createdAt: Generated<string>;
   };
 }
