@@ -18,8 +18,8 @@ threats:
       capital.
   - topic: Kidnapping
     text: >-
-      Foreigners have been among those abducted. The danger is greatest in the Beqaa Valley and near
-      Syria.
+      Foreigners have been abducted, and business travellers may be seen as targets. The danger is
+      greatest in the Beqaa Valley and near Syria.
   - topic: Landmines
     text: >-
       Mines and unexploded munitions, often unmarked, lie south of the Litani River and along the

@@ -20,8 +20,9 @@ crime: >-
   around the Jazz and Arts Festival in May, Carnival in July and the winter holidays. Police can be
   slow to arrive.
 transport: >-
-  Taxis have no meters, so settle the fare and the currency first. Minibuses are regular but driven
-  fast. Visitors need a temporary driving permit, which most hire firms sell.
+  Taxis have no meters, so settle the fare and the currency first. Minibuses are driven fast, and
+  crashes are frequent on the east coast road to Hewanorra airport. Visitors need a temporary
+  driving permit, which most hire firms sell.
 emergencyNumbers:
   - service: All emergencies
     number: '911'

@@ -7,8 +7,8 @@ summary: >-
 threats:
   - topic: Police impersonation
     text: >-
-      Fake officers demand instant fines from visitors. Ask for credentials and offer to settle it
-      at a police station.
+      Fake officers have demanded instant fines from visitors. Ask for credentials and offer to
+      settle it at a police station.
   - topic: Flooding
     text: Winter rain can bring floods and landslides.
 crime: >-

@@ -13,20 +13,21 @@ threats:
       munitions are widespread.
   - topic: Kidnapping
     text: >-
-      Abduction for ransom is common, and gangs may sell captives to terrorists. Armed groups are
-      especially active near Niger, Chad and Sudan.
+      Abduction for ransom is common, and gangs may sell captives to terrorists. Western oil and gas
+      staff are likely to be seen as valuable hostages, and armed groups are especially active near
+      Niger, Chad and Sudan.
   - topic: Arbitrary detention
     text: >-
-      Militias and intelligence services hold foreigners without access to lawyers; security
-      contractors, journalists and NGO staff are most exposed. A commercial dispute can cost you
-      your passport.
+      Militias and intelligence services have held foreigners, sometimes without access to lawyers;
+      security contractors, journalists and NGO staff are most exposed. A commercial dispute can
+      cost you your passport.
   - topic: Terrorism
     text: >-
-      Extremists have attacked state institutions, checkpoints and oil installations, and regard
-      Westerners as targets.
+      Extremists have attacked state institutions, international hotels and oil installations, and
+      regard Westerners as targets.
   - topic: Local laws
     text: >-
-      Alcohol, extramarital sex, same-sex acts, preaching and criticism of Islam are all crimes.
+      Alcohol, extramarital sex, same-sex acts, proselytising and criticism of Islam are all crimes.
       Communications are closely watched.
 crime: >-
   Weapons are everywhere, and carjacking and armed robbery are common in Tripoli and Benghazi. Some
@@ -37,8 +38,9 @@ civilUnrest: >-
   government buildings alight.
 transport: >-
   Mitiga is Tripoli's only working civilian airport, and flights are cancelled at short notice. You
-  need official permission to travel beyond the capital. The coast road between Tripoli and Zawiyah
-  is particularly dangerous, and land borders can shut suddenly.
+  need official permission to travel beyond the capital, except to the Tunisian and Egyptian
+  crossings. The coast road between Tripoli and Zawiyah is particularly dangerous, and land borders
+  can shut suddenly.
 regionalWarnings:
   - area: >-
       All of Libya except Tripoli, Misrata, Benghazi, Al-Bayda, Derna and the Jebel Akhdar area

@@ -2,7 +2,7 @@ sources:
   canada: 2026-08-05
   uk: 2026-08-13
 summary: >-
-  Foreigners are very rarely attacked in North Macedonia, though pickpockets single them out in
+  Foreigners are very rarely attacked in North Macedonia, though pickpockets may target them in
   Skopje. Winter brings heavy smog to the capital and fog that diverts flights.
 threats:
   - topic: Air pollution and fog
@@ -31,6 +31,8 @@ emergencyNumbers:
     number: '192'
   - service: Ambulance
     number: '194'
+  - service: Wildfire
+    number: '112'
   - service: Roadside assistance
     number: '196'
 etiquette:

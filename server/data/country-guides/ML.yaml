@@ -28,7 +28,8 @@ threats:
       2024. Carry your original passport.
 crime: >-
   Armed robbery is increasing in Bamako, and carjackings happen countrywide. Men dressed as police
-  demand money from drivers late at night, and bogus taxi drivers and guides wait at the airport.
+  have demanded money from drivers late at night, and bogus taxi drivers and guides wait at the
+  airport.
 civilUnrest: >-
   The military has ruled since 2020 and has set no election date. In Bamako, crowds often gather at
   the Independence Monument, and protests can turn violent.

@@ -19,8 +19,8 @@ threats:
       Ulaanbaatar's air is worst in winter, when it is wise to limit time outdoors.
 crime: >-
   Thieves work markets, buses, the State Department Store and Gandan monastery, especially around
-  Naadam in July and the lunar new year. Violence is uncommon, but foreigners have been beaten and
-  robbed in the capital.
+  Naadam in July and the lunar new year. Violence is uncommon, but foreigners have been assaulted
+  and robbed in the capital, and foreign companies have received threats.
 civilUnrest: Political disputes occasionally bring protesters onto the streets.
 transport: >-
   Book taxis through a hotel or the UBCab app, as some drivers have robbed passengers. Rural roads

@@ -28,7 +28,7 @@ crime: >-
   most exposed. Armed robberies also occur in Matola, Beira, Nampula and Nacala. Carjackers trick
   drivers into stopping.
 civilUnrest: >-
-  Protests can turn violent quickly, particularly around elections, and are met with tear gas and
+  Protests can turn violent quickly, particularly around elections, and may be met with tear gas and
   rubber bullets. Toll gates and border crossings are liable to be blocked.
 transport: >-
   Avoid chapa minibuses, which often have fatal crashes. The highway to South Africa suffers long
