@@ -18,9 +18,14 @@ create table users (
   active boolean not null default true,
   push_enabled boolean not null default true,
   password_hash text,
+  invited_at timestamptz(3),
+  -- The identity that the first single sign-on linked to this user.
+  sso_issuer text,
+  sso_subject text,
   created_at timestamptz(3) not null default now()
 );
 create index on users (org_id);
+create unique index on users (org_id, sso_issuer, sso_subject) where sso_subject is not null;
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -30,6 +35,13 @@ create table sessions (
   expires_at timestamptz(3) not null
 );
 create index on sessions (user_id);
+
+create table reset_tokens (
+  token_hash text primary key,
+  user_id uuid not null references users on delete cascade,
+  expires_at timestamptz(3) not null
+);
+create index on reset_tokens (user_id);
 
 -- The layout that rate-limiter-flexible's PostgreSQL store requires.
 create table rate_limits (

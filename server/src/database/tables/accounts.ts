@@ -1,7 +1,11 @@
-import type { Generated } from 'kysely';
-import type { Entitlements, Role } from '../../http/generated/types.gen.js';
+import type { Generated, JSONColumnType } from 'kysely';
+import type { Entitlements, Role, TripSegment } from '../../http/generated/types.gen.js';
 
 export type SignInMethod = 'password' | 'sso';
+
+export interface StoredSegment extends Omit<TripSegment, 'city' | 'originCity'> {
+  originCityId: string | null;
+}
 
 export interface AccountTables {
   organisations: {
@@ -23,6 +27,9 @@ export interface AccountTables {
     active: Generated<boolean>;
     pushEnabled: Generated<boolean>;
     passwordHash: string | null;
+    invitedAt: string | null;
+    ssoIssuer: string | null;
+    ssoSubject: string | null;
     createdAt: Generated<string>;
   };
   sessions: {
@@ -31,5 +38,38 @@ export interface AccountTables {
     userId: string;
     method: SignInMethod;
     expiresAt: string;
+  };
+  resetTokens: {
+    tokenHash: string;
+    userId: string;
+    expiresAt: string;
+  };
+  ssoProviders: {
+    orgId: string;
+    issuer: string;
+    clientId: string;
+    clientSecret: string | null;
+  };
+  ssoDomains: {
+    domain: string;
+    orgId: string;
+  };
+  ssoAttempts: {
+    stateHash: string;
+    orgId: string;
+    nonce: string;
+    codeChallenge: string;
+    redirectUri: string;
+    expiresAt: string;
+  };
+  trips: {
+    id: Generated<string>;
+    userId: string;
+    reference: string;
+    title: string;
+    startDate: string;
+    endDate: string;
+    activeUntil: string;
+    segments: JSONColumnType<StoredSegment[]>;
   };
 }

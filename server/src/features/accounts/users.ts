@@ -9,10 +9,16 @@ export function findUserByEmail(database: Database, email: string) {
     .selectFrom('users')
     .innerJoin('organisations', 'organisations.id', 'users.orgId')
     .selectAll('users')
-    .select(['organisations.subscriptionActive', 'organisations.ssoEnabled'])
+    .select([
+      'organisations.name as organisationName',
+      'organisations.subscriptionActive',
+      'organisations.ssoEnabled',
+    ])
     .where('users.email', '=', normalizeEmail(email))
     .executeTakeFirst();
 }
+
+export type UserWithOrganisation = NonNullable<Awaited<ReturnType<typeof findUserByEmail>>>;
 
 export async function setPushEnabled(
   database: Database,
