@@ -1,5 +1,6 @@
+import { subHours } from 'date-fns/subHours';
 import type { Database } from '../../database/connection.js';
-import type { IncidentStatus } from '../../http/generated/types.gen.js';
+import type { IncidentStatus, IncidentWindow } from '../../http/generated/types.gen.js';
 
 export const ACTIVE_STATUSES: readonly IncidentStatus[] = ['published', 'updated'];
 
@@ -18,6 +19,12 @@ export const INCIDENT_SUMMARY_COLUMNS = [
   'incidents.occurredAt',
   'incidents.updatedAt',
 ] as const;
+
+const HOURS_BY_WINDOW: Record<IncidentWindow, number> = { '24h': 24, '7d': 7 * 24, '30d': 30 * 24 };
+
+export function computeWindowStart(window: IncidentWindow): Date {
+  return subHours(new Date(), HOURS_BY_WINDOW[window]);
+}
 
 /** Selects the incidents whose latest revision was published at or after `since`. */
 export function selectIncidentsSince(database: Database, since: Date) {

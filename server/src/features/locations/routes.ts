@@ -1,6 +1,38 @@
-import { Router } from 'express';
+import { Router, type Response } from 'express';
 import type { AppContext } from '../../context.js';
+import type {
+  LookUpPointData,
+  PointDescription,
+  StoredLocation,
+  UpdateLocationData,
+} from '../../http/generated/types.gen.js';
+import type { ApiRequest } from '../../http/types.js';
+import { getSession } from '../auth/access.js';
+import { describePoint } from './geocoding.js';
+import { deleteSessionLocation } from './queries.js';
+import { updateLocation } from './service.js';
 
-export function createLocationRouter(_context: AppContext): Router {
-  return Router();
+export function createLocationRouter({ database }: AppContext): Router {
+  const router = Router();
+
+  router.put(
+    '/location',
+    async (request: ApiRequest<UpdateLocationData>, response: Response<StoredLocation>) => {
+      response.json(await updateLocation(database, getSession(request), request.body));
+    },
+  );
+
+  router.delete('/location', async (request, response) => {
+    await deleteSessionLocation(database, getSession(request).id);
+    response.status(204).end();
+  });
+
+  router.post(
+    '/analyst/point-lookup',
+    async (request: ApiRequest<LookUpPointData>, response: Response<PointDescription>) => {
+      response.json(await describePoint(database, request.body));
+    },
+  );
+
+  return router;
 }
