@@ -1,5 +1,8 @@
+import type { Database } from '../../src/database/connection.js';
+import { selectMatchingProfiles } from '../../src/features/matching/queries.js';
 import type {
   LocationUpload,
+  NewIncident,
   NewProfile,
   Profile,
   StoredLocation,
@@ -38,4 +41,14 @@ export async function uploadTestLocation(
   const upload = { ...NAIROBI, capturedAt: new Date().toISOString(), ...overrides };
   const response = await api.put('/location').send(upload).expect(200);
   return response.body as StoredLocation;
+}
+
+/** Lists the profiles that match an incident, by default of level 4 in Nairobi. */
+export async function listMatchingProfileIds(
+  { database }: { database: Database },
+  overrides: Partial<NewIncident> = {},
+): Promise<string[]> {
+  const incident = { ...NAIROBI, threatLevel: 4, countryCode: 'KE', ...overrides };
+  const matches = await selectMatchingProfiles(database, incident).execute();
+  return matches.map(({ profileId }) => profileId);
 }
