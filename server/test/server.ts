@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import supertest from 'supertest';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
 import { loadConfig } from '../src/config.js';
 import type { Database } from '../src/database/connection.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { createTemporaryDatabase } from './database.js';
 import { createRecordingPushGateway } from './recording-push-gateway.js';
+import { waitUntilIdle } from './wait.js';
 
 export const TEST_ENVIRONMENT = {
   PORT: '0',
@@ -17,6 +18,8 @@ export const TEST_ENVIRONMENT = {
 };
 
 async function deleteTestData(database: Database): Promise<void> {
+  await sql`delete from graphile_worker._private_jobs where locked_at is null`.execute(database);
+  await waitUntilIdle(database);
   await sql`
     delete from graphile_worker._private_jobs;
     delete from push_deliveries;
@@ -27,7 +30,7 @@ async function deleteTestData(database: Database): Promise<void> {
 }
 
 /**
- * Starts a server with its own database for one test file. Call it at the top level.
+ * Starts the API and workers with their own database for one test file. Call it at the top level.
  * Before each test, everything but the destinations is deleted.
  */
 export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
@@ -51,7 +54,20 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
     await temporaryDatabase.drop();
   });
 
-  return { ...server.context, pushGateway, url, api: supertest(url) };
+  return {
+    ...server.context,
+    pushGateway,
+    url,
+    api: supertest(url),
+    metricsPort: server.metricsPort,
+    waitUntilIdle: () => waitUntilIdle(server.context.database),
+    /** Starts a separate worker on the same database, until the end of the current test. */
+    async startWorker() {
+      const workerConfig = { ...config, PROCESS_ROLE: 'worker' } as const;
+      const worker = await startServer({ config: workerConfig, logger, pushGateway });
+      onTestFinished(worker.stop);
+    },
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

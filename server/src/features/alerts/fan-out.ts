@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { enqueueJob, enqueueJobsFromQuery } from '../../jobs/queue.js';
-import { getJobPriority } from './priority.js';
+import { getPriorityOptions } from './priority.js';
 import { selectEarlierRecipients, selectRecipients } from './recipients.js';
 import { findRevision, type RevisionKey } from './revisions.js';
 
@@ -28,8 +28,8 @@ export async function enqueueFanOut(
   transaction: Database,
   { id, revision, threatLevel }: { id: string; revision: number; threatLevel: number },
 ): Promise<void> {
-  const priority = getJobPriority(threatLevel);
-  await enqueueJob(transaction, 'matchRecipients', { incidentId: id, revision }, { priority });
+  const options = getPriorityOptions(threatLevel);
+  await enqueueJob(transaction, 'matchRecipients', { incidentId: id, revision }, options);
 }
 
 /**
@@ -56,6 +56,6 @@ export async function matchRecipients(database: Database, key: RevisionKey): Pro
     ) as numbered_recipients
     group by batch_index
   )`;
-  const priority = getJobPriority(revision.threatLevel);
-  await enqueueJobsFromQuery(database, 'storeAlerts', batches, { priority });
+  const options = getPriorityOptions(revision.threatLevel);
+  await enqueueJobsFromQuery(database, 'storeAlerts', batches, options);
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type AliasableExpression } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { selectMatchingProfiles } from '../matching/queries.js';
 
@@ -9,6 +9,11 @@ interface IncidentScope {
   lon: number;
   threatLevel: number;
   countryCode: string;
+}
+
+interface Recipient {
+  userId: string;
+  profileId: string | null;
 }
 
 /** Selects the active users of organisations with an active subscription. */
@@ -37,7 +42,7 @@ export function selectRecipients(database: Database, incident: IncidentScope) {
       'users.id',
     )
     .select(['matches.userId', 'matches.profileId']);
-  const candidates = incident.id
+  const candidates: AliasableExpression<Recipient> = incident.id
     ? selectEarlierRecipients(database, incident.id).unionAll(matches)
     : matches;
 
