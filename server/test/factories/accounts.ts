@@ -3,6 +3,7 @@ import type { Insertable } from 'kysely';
 import supertest from 'supertest';
 import type { Database, Tables } from '../../src/database/connection.js';
 import { createSession } from '../../src/features/auth/sessions.js';
+import { replaceSsoSettings, type SsoSettings } from '../../src/features/sso/settings.js';
 
 interface ServerAddress {
   database: Database;
@@ -24,6 +25,20 @@ export function createTestOrganisation(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Creates an organisation whose users sign in at example.com through `provider`. */
+export async function createSsoOrganisation(
+  server: Pick<ServerAddress, 'database'>,
+  provider: Omit<SsoSettings, 'domains'>,
+  overrides: Partial<Insertable<Tables['organisations']>> = {},
+) {
+  const organisation = await createTestOrganisation(server, { ssoEnabled: true, ...overrides });
+  await replaceSsoSettings(server.database, organisation.id, {
+    ...provider,
+    domains: ['example.com'],
+  });
+  return organisation;
 }
 
 export function createApiClient({ url }: Pick<ServerAddress, 'url'>, token: string) {
