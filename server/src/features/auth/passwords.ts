@@ -1,4 +1,14 @@
 import { hash, verify } from '@node-rs/argon2';
+import type { Transaction } from 'kysely';
+import type { Tables } from '../../database/connection.js';
+import { revokeUserAccess } from './revocation.js';
+
+export const MIN_PASSWORD_LENGTH = 12;
+
+/** Counts code points, so an emoji is one character. */
+export function isPasswordLongEnough(password: string): boolean {
+  return [...password].length >= MIN_PASSWORD_LENGTH;
+}
 
 /** Uses argon2id with the library's default cost, which is OWASP's recommendation. */
 export function hashPassword(password: string): Promise<string> {
@@ -13,4 +23,15 @@ export async function verifyPassword(
   if (passwordHash) return verify(passwordHash, password);
   await hashPassword(password);
   return false;
+}
+
+/** Sets the password and signs the user out everywhere. */
+export async function replacePassword(
+  transaction: Transaction<Tables>,
+  userId: string,
+  password: string,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  await revokeUserAccess(transaction, [userId]);
 }

@@ -33,11 +33,11 @@ export function findResetTokenUser(database: Database, token: string) {
     .executeTakeFirst();
 }
 
-/** Returns false if a concurrent request has consumed the token. */
-export async function consumeResetToken(database: Database, token: string): Promise<boolean> {
+/** Deletes all of the user's tokens. Returns false if a concurrent request has done so first. */
+export async function consumeResetTokens(database: Database, userId: string): Promise<boolean> {
   const { numDeletedRows } = await database
     .deleteFrom('resetTokens')
-    .where('tokenHash', '=', hashToken(token))
+    .where('userId', '=', userId)
     .executeTakeFirstOrThrow();
   return numDeletedRows > 0;
 }
