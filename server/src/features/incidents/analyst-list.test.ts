@@ -9,7 +9,7 @@ import {
 import { startTestServer } from '../../../test/server.js';
 import type { AnalystIncidentPage, IncidentState } from '../../http/generated/types.gen.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ PROCESS_ROLE: 'api' });
 let analyst: TestUser;
 
 beforeEach(async () => {

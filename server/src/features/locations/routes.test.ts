@@ -127,6 +127,19 @@ describe('a current-location profile', () => {
     expect(await listMatchingProfileIds(server)).toHaveLength(RACE_COUNT);
   });
 
+  it('matches the new location when it is created during a move', async () => {
+    for (let index = 0; index < RACE_COUNT; index++) {
+      const newUser = await createTestUser(server);
+      await uploadTestLocation(newUser, NAIROBI);
+      await Promise.all([
+        createTestProfile(newUser, CURRENT_LOCATION),
+        uploadTestLocation(newUser, MOMBASA),
+      ]);
+    }
+
+    expect(await listMatchingProfileIds(server, MOMBASA)).toHaveLength(RACE_COUNT);
+  });
+
   it('matches nothing when it is created during the removal of the location', async () => {
     for (let index = 0; index < RACE_COUNT; index++) {
       const newUser = await createTestUser(server);
