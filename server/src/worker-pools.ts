@@ -26,6 +26,6 @@ export function defineWorkerPools(context: WorkerContext): WorkerPoolOptions[] {
       concurrency: 2,
       forbiddenFlags: [BELOW_EXTREME_FLAG],
     },
-    { tasks: createPasswordResetTasks(context), concurrency: 2 },
+    { tasks: createPasswordResetTasks(context), concurrency: 4 },
   ];
 }

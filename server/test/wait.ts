@@ -27,3 +27,13 @@ export function waitUntilIdle(database: Database): Promise<void> {
     return rows.length === 0;
   });
 }
+
+export async function countJobs(database: Database): Promise<number> {
+  const { rows } = await sql`select from graphile_worker.jobs`.execute(database);
+  return rows.length;
+}
+
+/** Waits until every job has finished, scheduled retries included. */
+export function waitUntilQueueEmpty(database: Database, timeoutMs?: number): Promise<void> {
+  return waitUntil(async () => (await countJobs(database)) === 0, timeoutMs);
+}

@@ -13,7 +13,7 @@ import {
 } from '../../../test/factories/incidents.js';
 import { MOMBASA } from '../../../test/factories/profiles.js';
 import { startTestServer } from '../../../test/server.js';
-import { waitUntil } from '../../../test/wait.js';
+import { countJobs, waitUntil } from '../../../test/wait.js';
 import { enqueueFanOut, matchRecipients } from './fan-out.js';
 
 // With no workers of its own, the server leaves jobs queued until a test starts a worker.
@@ -33,10 +33,6 @@ async function isQueryBlocked(): Promise<boolean> {
     select from pg_stat_activity
     where datname = current_database() and wait_event = 'transactionid'`.execute(database);
   return rows.length > 0;
-}
-
-async function countJobs(): Promise<number> {
-  return (await sql`select from graphile_worker.jobs`.execute(database)).rows.length;
 }
 
 it('sends only the closure when it is published before the first match runs', async () => {
@@ -67,7 +63,7 @@ it('delivers a closure whose fan-out ends while the first alert is uncommitted',
     await server.startWorker();
     await waitUntil(isQueryBlocked);
     await closeTestIncident(analyst, incident);
-    await waitUntil(async () => (await countJobs()) === 1);
+    await waitUntil(async () => (await countJobs(database)) === 1);
   });
   await server.waitUntilIdle();
 
