@@ -12,14 +12,17 @@ const NO_FEATURES = {
 };
 
 export default defineConfig(
-  { ignores: ['dist', 'src/http/generated'] },
+  { ignores: ['dist', '.test-build-*', 'src/http/generated'] },
   eslint.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   {
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },
-    rules: { eqeqeq: ['error', 'always', { null: 'ignore' }] },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+    },
   },
   { files: ['**/*.test.ts', '*.js'], extends: [typescript.configs.disableTypeChecked] },
   {

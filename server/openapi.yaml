@@ -586,6 +586,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
+        required: false
         content:
           application/json:
             schema: { $ref: '#/components/schemas/AlertRead' }
@@ -637,6 +638,7 @@ paths:
       tags: [push]
       summary: Remove the named device, or with no body this session's
       requestBody:
+        required: false
         content:
           application/json:
             schema: { $ref: '#/components/schemas/DeviceRemoval' }

@@ -27,7 +27,7 @@ function createMigrator(database: Database): Migrator {
 export async function migrateDatabase({ database, pool }: DatabaseConnection): Promise<string[]> {
   await runJobQueueMigrations({ pgPool: pool });
   const { error, results = [] } = await createMigrator(database).migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  if (error) throw error as Error;
   return results.map((result) => result.migrationName);
 }
 
