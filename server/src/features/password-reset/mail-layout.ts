@@ -26,7 +26,7 @@ function renderHtml({ subject, paragraphs, action, footer }: MailContent): strin
   <title>${escapeHtml(subject)}</title>
 </head>
 <body style="${STYLES.body}">
-  <div style="${STYLES.card}">
+  <div role="main" style="${STYLES.card}">
     <p style="${STYLES.brand}">Farwatch</p>
     <h1 style="${STYLES.heading}">${escapeHtml(subject)}</h1>
     ${paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`).join('')}

@@ -4,10 +4,10 @@ import { PAGE_STYLE } from './page-style.js';
 
 const BRAND_MARK = `<svg width="48" height="48" viewBox="0 0 48 48" aria-hidden="true">
   <rect width="48" height="48" rx="13" fill="#2563EB"/>
-  <circle cx="24" cy="24.5" r="2.8" fill="#FFFFFF"/>
-  <g stroke="#FFFFFF" stroke-width="2.8">
-    <path d="M12.5 15a15 15 0 0 1 23 0" opacity="0.55"/>
-    <path d="M17.5 19.5a8.3 8.3 0 0 1 13 0M9 35a27 27 0 0 1 30 0"/>
+  <circle cx="24" cy="24" r="3.2" fill="#FFFFFF"/>
+  <g stroke="#FFFFFF" stroke-width="3">
+    <path d="M11.9 16.5a14 14 0 0 1 24.2 0" opacity="0.5"/>
+    <path d="M17.1 19.5a8 8 0 0 1 13.8 0M9 37.5q15-10 30 0"/>
   </g>
 </svg>`;
 

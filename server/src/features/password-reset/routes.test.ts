@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createTestOrganisation, createTestUser } from '../../../test/factories/accounts.js';
 import { startTestServer } from '../../../test/server.js';
 import { hashToken } from '../auth/tokens.js';
 import { createResetToken, deleteExpiredResetTokens } from './reset-tokens.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ PROCESS_ROLE: 'api' });
 const newPassword = 'twelve-chars';
 
 async function createUserWithToken(overrides: Parameters<typeof createTestUser>[1] = {}) {
@@ -23,6 +24,19 @@ function postJson(token: string, password = newPassword) {
 function postForm(token: string, password = newPassword) {
   return server.api.post('/auth/reset').type('form').send({ token, password });
 }
+
+describe('POST /auth/forgot', () => {
+  it('enqueues a job whose payload has no token', async () => {
+    const { email } = await createTestUser(server);
+
+    await server.api.post('/auth/forgot').send({ email });
+
+    const jobs = await sql`select payload from graphile_worker._private_jobs`.execute(
+      server.database,
+    );
+    expect(jobs.rows).toEqual([{ payload: { kind: 'reset', email } }]);
+  });
+});
 
 describe('GET /auth/reset', () => {
   it('shows a form that carries the token', async () => {
