@@ -15,13 +15,13 @@ export interface SsoIdentity {
   isEmailUnverified: boolean;
 }
 
-/** Prefers client_secret_basic, the method that OpenID Connect assumes when a provider lists none. */
+/** Uses client_secret_post if the provider lists it, otherwise OpenID Connect's default method. */
 function createClientAuthentication(clientSecret: string | null): oidc.ClientAuth {
   if (clientSecret === null) return oidc.None();
   return (server, ...request) => {
-    const supportsBasic =
-      server.token_endpoint_auth_methods_supported?.includes('client_secret_basic') ?? true;
-    const createMethod = supportsBasic ? oidc.ClientSecretBasic : oidc.ClientSecretPost;
+    const supportsPost =
+      server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
+    const createMethod = supportsPost ? oidc.ClientSecretPost : oidc.ClientSecretBasic;
     return createMethod(clientSecret)(server, ...request);
   };
 }

@@ -3,7 +3,11 @@ import type { Database } from '../../database/connection.js';
 import { isValidIssuer } from './issuer.js';
 import { normalizeDomain } from './providers.js';
 
-const credentialSchema = v.pipe(v.string('must be a string'), v.nonEmpty('must not be empty'));
+const credentialSchema = v.pipe(
+  v.string('must be a string'),
+  v.trim(),
+  v.nonEmpty('must not be empty'),
+);
 
 const domainSchema = v.pipe(
   v.string(),
@@ -14,6 +18,7 @@ const domainSchema = v.pipe(
 export const ssoSettingsSchema = v.strictObject({
   issuer: v.pipe(
     v.string(),
+    v.trim(),
     v.check(isValidIssuer, 'must be an https URL without /.well-known/ (http only on loopback)'),
   ),
   clientId: credentialSchema,
