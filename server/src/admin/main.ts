@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { exitWithError } from '../operator-error.js';
+import { addDestinationCommands } from './commands/destinations.js';
 import { addMigrateCommand } from './commands/migrate.js';
 import { addOrganisationCommands } from './commands/organisations.js';
 import { addTripCommands } from './commands/trips.js';
@@ -12,5 +13,6 @@ addMigrateCommand(program);
 addOrganisationCommands(program);
 addUserCommands(program);
 addTripCommands(program);
+addDestinationCommands(program);
 
 await program.parseAsync().catch(exitWithError);

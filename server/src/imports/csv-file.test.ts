@@ -38,6 +38,14 @@ describe('readCsvFile', () => {
     expect(await readRows('city_name\nLagos')).toEqual([{ cityName: 'Lagos', rowNumber: 2 }]);
   });
 
+  it('reads the other spellings of a column name', async () => {
+    const path = await writeTemporaryFile('E-mail Address,Canceled\ntraveller@example.com,yes');
+
+    const rows = await readCsvFile(path, v.object({ email: v.string(), cancelled: v.string() }));
+
+    expect(rows).toMatchObject([{ email: 'traveller@example.com', cancelled: 'yes' }]);
+  });
+
   it('numbers rows as a spreadsheet does', async () => {
     const rows = await readRows('Title\n\ncity_name\n"New\nYork"\n\nLagos');
 
@@ -65,6 +73,7 @@ describe('readCsvFile', () => {
     ['and 10 more', `city_name,active${'\n,true'.repeat(60)}`],
     ['has 100001 rows. The limit is 100000.', `city_name${'\nLagos'.repeat(100_001)}`],
     ['is larger than the limit of 25 MB', Buffer.alloc(25 * 1024 * 1024 + 1)],
+    ['is empty', ''],
     ['is not UTF-8 text', Buffer.from('city_name\nZürich', 'latin1')],
   ])('reports "%s"', async (expectedMessage, content) => {
     await expect(readRows(content)).rejects.toThrow(expectedMessage);

@@ -2,6 +2,10 @@ import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
+const COLUMN_SYNONYMS = new Map([
+  ['emailaddress', 'email'],
+  ['canceled', 'cancelled'],
+]);
 
 export interface CsvHeader {
   delimiter: string;
@@ -12,7 +16,8 @@ export interface CsvHeader {
 
 /** Makes "Trip Reference", "trip_reference" and "tripReference" equal. */
 function normalizeColumnName(name: string): string {
-  return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  const normalizedName = name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return COLUMN_SYNONYMS.get(normalizedName) ?? normalizedName;
 }
 
 export function formatColumnName(key: string): string {

@@ -14,6 +14,7 @@ export async function readTextFile(path: string): Promise<string> {
       throw new OperatorError(`Cannot read ${path}: ${reason}`);
     },
   );
+  if (bytes.length === 0) throw new OperatorError(`${path} is empty`);
   if (bytes.length > MAX_BYTE_COUNT) {
     throw new OperatorError(`${path} is larger than the limit of ${MAX_FILE_SIZE_MB} MB`);
   }

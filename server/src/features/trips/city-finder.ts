@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { normalizeName } from './names.js';
 
 /** Matches "LHR", "lhr" and "Heathrow (LHR)". "Goa" is a name, although GOA is Genoa's airport. */
 const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$|^[a-z]{3}$|(?<=\()[A-Z]{3}(?=\)$)/;
@@ -45,16 +46,6 @@ export type City = Awaited<ReturnType<typeof listCities>>[number];
 
 /** Returns every city that `text` can mean. */
 export type CityFinder = (text: string) => City[];
-
-/** Drops case, accents and punctuation, so "São Paulo, Brazil" equals "SAO PAULO (BRAZIL)". */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\p{M}.'’]/gu, '')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
-}
 
 /** Each name and alias of the city, alone and followed by each name of its country. */
 function listNameKeys(city: City): string[] {

@@ -22,7 +22,7 @@ const TIME_PATTERN = new RegExp(
     .join(''),
 );
 
-export interface ParsedDateTime {
+interface ParsedDateTime {
   /** Midnight UTC of each date that the text can mean. "03/04/2027" has two. */
   datesMs: [number, ...number[]];
   timeOfDayMs?: number;

@@ -65,6 +65,12 @@ describe('importTrips', () => {
     expect(counts.created).toBe(2);
   });
 
+  it('ignores the case of the type', async () => {
+    await importTestTrips(server, [{ type: 'Flight' }]);
+
+    expect(await listSegments()).toMatchObject([{ type: 'flight' }]);
+  });
+
   it('drops a cancelled segment', async () => {
     await importTestTrips(server, [flight, { ...hotel, cancelled: true }]);
 
@@ -119,6 +125,7 @@ describe('importTrips', () => {
     ['to: "Hyderabad" is ambiguous', { to: 'Hyderabad' }],
     ['start_at: "soon" is not a date and time', { startAt: 'soon' }],
     ['start_at: "12/03/2027 10:05" is an ambiguous date', { startAt: '12/03/2027 10:05' }],
+    ['start_at: "46458.42" is a spreadsheet serial number', { startAt: '46458.42' }],
     ['start_at: "2027-03-12" has no time of day', { startAt: '2027-03-12' }],
     ['start_at: "2027-03-28 01:30" does not exist in London', { startAt: '2027-03-28 01:30' }],
     ['start_at: "2026-10-25 01:30" occurs twice in London', { startAt: '2026-10-25 01:30' }],

@@ -4,6 +4,8 @@ import { parseDateTime, type DateOrder } from './date-time-parser.js';
 import { convertToZone, listOccurrences, type ZonedTime } from './time-zones.js';
 import { CellError } from './trip-row.js';
 
+const SERIAL_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
+
 /** A date without a time covers its whole day. */
 const WHOLE_DAY_TIMES_MS = { start_at: 0, end_at: millisecondsInDay - millisecondsInMinute };
 
@@ -25,6 +27,10 @@ export function resolveTime(
   { isTimeRequired, dateOrder }: TimeOptions,
 ): ZonedTime {
   const createError = (problem: string) => new CellError(column, `"${text}" ${problem}`);
+  // Spreadsheets count days from 1900 or from 1904, and the file does not say which.
+  if (SERIAL_NUMBER_PATTERN.test(text)) {
+    throw createError('is a spreadsheet serial number. Format the column as a date and time.');
+  }
   const parsed = parseDateTime(text, dateOrder);
   if (!parsed) throw createError('is not a date and time such as 2027-03-16 08:15');
 

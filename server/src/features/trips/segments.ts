@@ -1,6 +1,7 @@
 import type { SegmentType } from '../../http/generated/types.gen.js';
 import type { City, CityFinder } from './city-finder.js';
 import type { DateOrder } from './date-time-parser.js';
+import { normalizeName } from './names.js';
 import { resolveTime } from './segment-times.js';
 import { getEpochMs, type ZonedTime } from './time-zones.js';
 import { CellError, type TripRow } from './trip-row.js';
@@ -46,7 +47,7 @@ export function resolveSegment(
   findCities: CityFinder,
   dateOrder?: DateOrder,
 ): Segment {
-  const type = SEGMENT_TYPES.find((segmentType) => segmentType === row.type);
+  const type = SEGMENT_TYPES.find((segmentType) => segmentType === normalizeName(row.type));
   if (!type) {
     throw new CellError(
       'type',

@@ -36,13 +36,12 @@ export function convertToZone(time: ZonedTime, timeZone: string): ZonedTime {
 
 /** Lists when the zone's clocks read `localMs`: never in a daylight-saving gap, twice in an overlap. */
 export function listOccurrences(localMs: number, timeZone: string): ZonedTime[] {
-  const nearbyOffsets = new Set([
-    getOffsetMs(localMs - millisecondsInDay, timeZone),
-    getOffsetMs(localMs + millisecondsInDay, timeZone),
-  ]);
-  return [...nearbyOffsets]
-    .map((offsetMs) => ({ localMs, offsetMs }))
-    .filter((time) => getOffsetMs(getEpochMs(time), timeZone) === time.offsetMs);
+  const before = { localMs, offsetMs: getOffsetMs(localMs - millisecondsInDay, timeZone) };
+  const after = { localMs, offsetMs: getOffsetMs(localMs + millisecondsInDay, timeZone) };
+  if (before.offsetMs === after.offsetMs) return [before];
+  return [before, after].filter(
+    (time) => getOffsetMs(getEpochMs(time), timeZone) === time.offsetMs,
+  );
 }
 
 /** Returns the midnight that ends the local day of `time`. Without a zone, the offset stays fixed. */

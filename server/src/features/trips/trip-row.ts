@@ -12,7 +12,7 @@ export const tripRowSchema = v.object({
   email: emailSchema,
   tripReference: createRequiredTextSchema(100),
   title: createTextSchema(200),
-  type: v.pipe(createTextSchema(20), v.toLowerCase()),
+  type: createTextSchema(20),
   from: createTextSchema(200),
   to: createTextSchema(200),
   startAt: createTextSchema(60),
