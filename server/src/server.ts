@@ -54,6 +54,10 @@ export async function startServer({ config, logger, pushGateway, ...appOptions }
   const cleanup = runsWorkers ? startCleanup(context) : undefined;
 
   async function stop(): Promise<void> {
+    // A proxy's busy keep-alive connection would otherwise hold the HTTP server open.
+    httpServer.prependListener('request', (_request, response) => {
+      response.setHeader('Connection', 'close');
+    });
     // Jobs in progress still need the channel, the gateway and the database.
     await Promise.all([workers?.stop(), cleanup?.stop()]);
     await liveChannel.stop();

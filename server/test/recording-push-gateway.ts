@@ -1,6 +1,6 @@
 import type { PushGateway, PushMessage, PushResult } from '../src/features/push/gateway.js';
 
-export interface RecordedPush extends PushMessage {
+interface RecordedPush extends PushMessage {
   sentAt: Date;
 }
 

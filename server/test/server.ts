@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import supertest from 'supertest';
 import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
+import { startMailCatcher } from '../dev/mail-catcher.js';
 import { loadConfig } from '../src/config.js';
 import type { Database } from '../src/database/connection.js';
 import { createLogger } from '../src/logger.js';
@@ -35,8 +36,10 @@ async function deleteTestData(database: Database): Promise<void> {
  */
 export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   const temporaryDatabase = await createTemporaryDatabase(inject('templateDatabaseName'));
+  const mailSink = await startMailCatcher({ onMail() {} });
   const config = loadConfig({
     ...TEST_ENVIRONMENT,
+    SMTP_URL: mailSink.url,
     DATABASE_URL: temporaryDatabase.url,
     ...environment,
   });
@@ -51,6 +54,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   });
   afterAll(async () => {
     await server.stop();
+    await mailSink.stop();
     await temporaryDatabase.drop();
   });
 

@@ -22,14 +22,14 @@ export interface MockResponse {
 }
 
 /** A request that follows the provider's rules. */
-export interface MockPush {
+interface MockPush {
   token: string;
   headers: IncomingHttpHeaders;
   payload: unknown;
 }
 
 /** An error response, no response, a stream closed with no response, or a GOAWAY that refuses it. */
-export type MockFault = MockResponse | 'hang' | 'close' | 'goaway';
+type MockFault = MockResponse | 'hang' | 'close' | 'goaway';
 
 export interface MockOptions {
   /** The time before each response. */
@@ -58,6 +58,7 @@ function sendResponse(stream: ServerHttp2Stream, { status, headers, body }: Mock
 export async function startProviderMock(rules: ProviderRules) {
   const server = createServer({ settings: { maxConcurrentStreams: rules.maxConcurrentStreams } });
   const sessions = new Set<Http2Session>();
+  let unresponsiveSessions = new Set<Http2Session | undefined>();
   const acceptedPushes: (MockPush & { acceptedAt: Date })[] = [];
   let selectFault: ((push: MockPush) => MockFault | undefined) | undefined;
 
@@ -65,7 +66,7 @@ export async function startProviderMock(rules: ProviderRules) {
     const { session, id = 0 } = stream;
     const checked = await rules.checkRequest({ headers, body: await readText(stream), session });
     if (rules.delayMs) await sleep(rules.delayMs);
-    if (stream.closed) return;
+    if (stream.closed || unresponsiveSessions.has(session)) return;
     if ('status' in checked) return sendResponse(stream, checked);
 
     const fault = selectFault?.(checked);
@@ -99,6 +100,10 @@ export async function startProviderMock(rules: ProviderRules) {
     failNextRequest(fault: MockFault): void {
       const faults = [fault];
       selectFault = () => faults.pop();
+    },
+    /** Stops answering on the connections that are open now. New connections work. */
+    hangOpenConnections(): void {
+      unresponsiveSessions = new Set(sessions);
     },
     async stop(): Promise<void> {
       for (const session of sessions) session.destroy();

@@ -59,7 +59,7 @@ export async function markAlertRead(
         else coalesce(read_at, now())
       end`,
     })
-    .where(({ and }) => and(key))
+    .where((builder) => builder.and(key))
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new ApiError('not_found');
 }

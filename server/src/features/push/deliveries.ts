@@ -41,13 +41,13 @@ export async function insertDeliveries(
   { incidentId, revision }: RevisionKey,
   attempts: PushAttempt[],
 ): Promise<void> {
-  const final = attempts.filter(({ result }) => result.status !== 'retryable');
-  if (final.length === 0) return;
+  const outcomes = attempts.filter(({ result }) => result.status !== 'retryable');
+  if (outcomes.length === 0) return;
 
-  const userIds = final.map(({ userId }) => userId);
-  const deviceIds = final.map(({ deviceId }) => deviceId);
-  const sentTimes = final.map(({ result }) => (result.status === 'sent' ? result.sentAt : null));
-  const reasons = final.map(({ result }) => (result.status === 'sent' ? null : result.reason));
+  const userIds = outcomes.map(({ userId }) => userId);
+  const deviceIds = outcomes.map(({ deviceId }) => deviceId);
+  const sentTimes = outcomes.map(({ result }) => (result.status === 'sent' ? result.sentAt : null));
+  const reasons = outcomes.map(({ result }) => (result.status === 'sent' ? null : result.reason));
   await sql`
     insert into push_deliveries (incident_id, revision, user_id, device_id, sent_at, failure_reason)
     select ${incidentId}, ${revision}, *

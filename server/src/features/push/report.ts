@@ -49,7 +49,7 @@ export async function getDeliveryReport(
   const pushes = await database
     .selectFrom(selectDeliveryTotals(database).unionAll(archivedTotals).as('totals'))
     .selectAll()
-    .where(({ and }) => and(key))
+    .where((builder) => builder.and(key))
     .executeTakeFirst();
   // Counted second, so that `alertedCount` is never below `pushedCount` during a fan-out.
   const alerts = await database
@@ -58,7 +58,7 @@ export async function getDeliveryReport(
       sql<number>`count(*)::integer`.as('alertedCount'),
       sql<number>`count(read_at)::integer`.as('readCount'),
     ])
-    .where(({ and }) => and(key))
+    .where((builder) => builder.and(key))
     .executeTakeFirstOrThrow();
   const published = await findRevision(database, key);
 
@@ -79,9 +79,10 @@ export async function deleteOldDeliveries(database: Database): Promise<void> {
     .selectFrom('incidentRevisions')
     .select(['incidentId', 'revision'])
     .where('publishedAt', '<', RETENTION_CUTOFF)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('pushDeliveries')
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('pushDeliveries')
           .whereRef('pushDeliveries.incidentId', '=', 'incidentRevisions.incidentId')
           .whereRef('pushDeliveries.revision', '=', 'incidentRevisions.revision'),
       ),
@@ -93,12 +94,12 @@ export async function deleteOldDeliveries(database: Database): Promise<void> {
       await transaction
         .insertInto('pushTotals')
         .columns(TOTAL_COLUMNS)
-        .expression(selectDeliveryTotals(transaction).where(({ and }) => and(key)))
+        .expression(selectDeliveryTotals(transaction).where((builder) => builder.and(key)))
         .onConflict((conflict) => conflict.doNothing())
         .execute();
       await transaction
         .deleteFrom('pushDeliveries')
-        .where(({ and }) => and(key))
+        .where((builder) => builder.and(key))
         .execute();
     });
   }

@@ -160,12 +160,12 @@ describe('after a provider outage', () => {
 
 describe('while the iOS pushes of a large level 2 fan-out hang', () => {
   const RECIPIENT_COUNT = 4000;
-  const provider = new EventEmitter();
+  const providerEvents = new EventEmitter();
   let largeIncident: { id: string };
 
   beforeEach(async () => {
-    const recovery = once(provider, 'recovery');
-    onTestFinished(() => void provider.emit('recovery'));
+    const recovery = once(providerEvents, 'recovery');
+    onTestFinished(() => void providerEvents.emit('recovery'));
     pushGateway.setInterceptor(async ({ platform, title }) => {
       if (platform === 'ios' && title.startsWith('Moderate')) await recovery;
     });
