@@ -1,0 +1,12 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { baseQuery } from './baseQuery';
+
+/** Each feature adds its operations in its own endpoints.ts. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['Account', 'Alerts', 'Destinations', 'Incidents', 'Location', 'Profiles'],
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

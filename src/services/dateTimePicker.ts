@@ -1,0 +1,3 @@
+export interface DateTimePickerProps {
+  value: Date;
+}

@@ -1,0 +1,3 @@
+export interface MapSurfaceProps {
+  label: string;
+}

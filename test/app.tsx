@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { buildCity, buildCountry } from '../dev/fake-api/destinationBuilders';
+import { buildFakeUser, type FakeState, type FakeUser } from '../dev/fake-api/state';
+import { App } from '../src/App';
+import { SESSION_MARKER_KEY } from '../src/features/auth/session';
+import { createFakeServices } from './fakes/services';
+import { startTestApi } from './testApi';
+
+export const TEST_TOKEN = 'test-token';
+
+interface AppSetup
+  extends Partial<FakeUser>, Partial<Pick<FakeState, 'incidents' | 'countries' | 'cities'>> {
+  isSignedIn?: boolean;
+}
+
+let stopApi: (() => Promise<void>) | undefined;
+
+afterEach(async () => {
+  await cleanupAsync();
+  await stopApi?.();
+  stopApi = undefined;
+});
+
+/** Sets up the fake API and a phone with a stored session. Arrange further, then call `launch`. */
+export async function createTestApp({
+  isSignedIn = true,
+  incidents = [],
+  countries = [buildCountry()],
+  cities = [buildCity()],
+  ...userFields
+}: AppSetup = {}) {
+  const user = buildFakeUser(userFields);
+  const api = await startTestApi({
+    users: [user],
+    userByToken: new Map([[TEST_TOKEN, user]]),
+    incidents,
+    countries,
+    cities,
+  });
+  stopApi = api.stop;
+
+  const services = createFakeServices();
+  if (isSignedIn) {
+    await services.tokenStorage.setItem('sessionToken', TEST_TOKEN);
+    await AsyncStorage.setItem(SESSION_MARKER_KEY, 'true');
+  }
+
+  return {
+    user,
+    api,
+    services,
+    /** Starts the app from cold. A second call is a restart that keeps the phone's storage. */
+    async launch() {
+      await cleanupAsync();
+      await renderAsync(<App services={services} apiUrl={api.url} />);
+    },
+  };
+}
+
+export async function launchApp(setup?: AppSetup) {
+  const app = await createTestApp(setup);
+  await app.launch();
+  return app;
+}
+
+export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openMenuItem(label: string): Promise<void> {
+  await pressButton('Open menu');
+  await pressByRole('menuitem', new RegExp(`^${label}`));
+}

@@ -1,0 +1,5 @@
+import { createFakePermissionService } from './permission';
+
+export function createFakeNotifications() {
+  return { ...createFakePermissionService(), clearNotifications: jest.fn(async () => {}) };
+}
