@@ -70,6 +70,8 @@ export interface CityAirport {
 
 interface CityBaseline {
   region: string;
+  /** Replaces the sentence that names the city's country, unless it is empty. */
+  role: string;
   koppenClass: string;
   airports: CityAirport[];
   /** Keyed by an airport's IATA code, or by the name of a city that has a mission. */

@@ -19,6 +19,8 @@ interface Page extends ContentRevision {
 }
 
 const PAGE_COLUMNS = ['revision', 'riskLevel', 'updatedAt', 'sections', 'analystContent'] as const;
+// jsonb cannot hold one.
+const UNPAIRED_SURROGATE = /\p{Surrogate}/u;
 
 function getPage(database: Database, { countryCode, cityId }: ContentPatch): Promise<Page> {
   const createNotFoundError = () => new ApiError('not_found');
@@ -51,6 +53,9 @@ function patchSections(
       throw new ApiError('invalid_request', `${key} is not a section of this destination`);
     }
     const text = sections[key] ?? currentText;
+    if (UNPAIRED_SURROGATE.test(text)) {
+      throw new ApiError('invalid_request', `${key} must not contain an unpaired surrogate`);
+    }
     const isEdited = text !== currentText || analystSections[key]?.action === 'edited';
     analystSections[key] = { action: isEdited ? 'edited' : 'confirmed', text, date };
   }

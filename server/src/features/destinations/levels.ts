@@ -3,7 +3,7 @@ import type {
   RegionalWarning,
   StoredAdvisory,
 } from '../../database/tables/destinations.js';
-import type { Advisory, Country, Government } from '../../http/generated/types.gen.js';
+import type { Country, Government } from '../../http/generated/types.gen.js';
 import { formatCountryName } from './country-name.js';
 import { createAdvisoryProvenance, createProvenance } from './provenance.js';
 import type { CityInput, CountryContext } from './types.js';
@@ -14,11 +14,15 @@ type ResolvedLevel = Pick<Country, 'riskLevel' | 'levelProvenance' | 'raisedAdvi
 /** The lowest score that advises against travel. */
 export const MIN_WARNING_SCORE = 3;
 
+export function getMaxScore(ratings: { score: number }[]): number {
+  return Math.max(1, ...ratings.map(({ score }) => score));
+}
+
 /** The level rule: turns governments' scores (1 to 4) into a risk level (1 to 5). */
 export function computeRiskLevel(
-  ratings: (Pick<Advisory, 'score'> & { hasRegionalWarning?: boolean })[],
+  ratings: { score: number; hasRegionalWarning?: boolean }[],
 ): number {
-  const maxScore = Math.max(1, ...ratings.map(({ score }) => score));
+  const maxScore = getMaxScore(ratings);
   const hasWarning =
     maxScore >= MIN_WARNING_SCORE || ratings.some((rating) => rating.hasRegionalWarning);
   return hasWarning ? maxScore + 1 : maxScore;

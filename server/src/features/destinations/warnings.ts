@@ -11,8 +11,7 @@ function isWarningCurrent(
   const advisory = advisories.find((candidate) => candidate.government === government);
   if (!advisory) return true;
   // The US feed omits the regions of some countries, so it cannot show that a warning has ended.
-  const isLifted =
-    advisory.origin === 'import' && government !== 'us' && !advisory.hasRegionalWarning;
+  const isLifted = government !== 'us' && !advisory.hasRegionalWarning;
   return !isLifted && warning.score >= advisory.score;
 }
 

@@ -3,14 +3,19 @@ import type { Database } from '../../../database/connection.js';
 import { buildDistanceKm } from '../../matching/geometry.js';
 import type { BaselineFiles } from './files.js';
 
-/** The cities that have a mission. Of two cities with one name, it is in the larger. */
+function listNames({ name, aliases }: BaselineFiles['cities'][number]): string[] {
+  return [name, ...aliases];
+}
+
+/** Each name of each city that has a mission. Of two cities with one name, the larger has it. */
 function listMissionCities({ cities, embassies }: BaselineFiles) {
   const citiesBySize = cities.toSorted((first, second) => second.population - first.population);
-  return embassies.flatMap(({ city: key, countryCode, hostCountryCode }) => {
+  return embassies.flatMap(({ city: cityName, countryCode, hostCountryCode }) => {
     const city = citiesBySize.find(
-      (row) => row.countryCode === hostCountryCode && [row.name, ...row.aliases].includes(key),
+      (row) => row.countryCode === hostCountryCode && listNames(row).includes(cityName),
     );
-    return city ? { countryCode, key, lat: city.lat, lon: city.lon } : [];
+    if (!city) return [];
+    return listNames(city).map((key) => ({ countryCode, key, lat: city.lat, lon: city.lon }));
   });
 }
 

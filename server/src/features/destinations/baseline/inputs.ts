@@ -69,13 +69,8 @@ export function buildCityInput(
       hostCountryName: findHostCountryName(files, findCountryCode(airport), countryCode),
     }));
   const guide = files.cityGuides.find((candidate) => candidate.geonamesId === geonamesId);
-  const baseline = {
-    region: row.region,
-    koppenClass: row.koppenClass,
-    airports,
-    distancesKm,
-    guide,
-  };
+  const { region, role, koppenClass } = row;
+  const baseline = { region, role, koppenClass, airports, distancesKm, guide };
   return {
     geonamesId,
     countryCode,

@@ -71,6 +71,7 @@ export const cityRowSchema = v.object({
     ),
   ),
   airportCodes: createListCell(threeLetterCode),
+  role: textOrEmpty,
 });
 
 export const airportRowSchema = v.object({

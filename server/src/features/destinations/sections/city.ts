@@ -27,14 +27,19 @@ function describeCurrency(code: string): string {
   return `${currencyNames.of(code)} (${code})`;
 }
 
-function describeRole({ name, isCapital, population }: CityInput, country: CountryInput): string {
-  const role = `${name} is ${isCapital ? 'the capital of' : 'in'} ${formatCountryName(country)}`;
-  if (population === 0) return `${role} in name only: it is abandoned and has no residents.`;
+function describeRole({ name, isCapital, baseline }: CityInput, country: CountryInput): string {
+  if (baseline.role) return baseline.role;
+  if (name === country.name) return `${name} is in ${country.subregion}.`;
+  return `${name} is ${isCapital ? 'the capital of' : 'a city in'} ${formatCountryName(country)}.`;
+}
+
+function describePopulation({ population }: CityInput): string {
+  if (population === 0) return '';
   const size =
     population >= 1e6
       ? `${roundedFormat.format(population / 1e6)} million`
       : roundedFormat.format(population);
-  return `${role} and has about ${size} residents.`;
+  return `It has about ${size} residents.`;
 }
 
 /** For example "Europe/Zurich (GMT+1 in January, GMT+2 in July)". */
@@ -93,7 +98,7 @@ export function composeCitySections(
   const createFactSection = (dataSource: string, ...blocks: Block[]): Section => ({
     text: joinBlocks(...blocks),
     provenance: createProvenance(
-      guide ? `${UNVERIFIED_SOURCE}, with ${dataSource}` : `Compiled from ${dataSource}`,
+      guide ? `${UNVERIFIED_SOURCE}; facts from ${dataSource}` : `Compiled from ${dataSource}`,
     ),
   });
   const createAdviceSection = (...blocks: Block[]): Section => ({
@@ -107,7 +112,7 @@ export function composeCitySections(
     overview: createFactSection(
       'GeoNames data',
       guide && escapeMarkdown(guide.overview),
-      escapeMarkdown(describeRole(city, country)),
+      escapeMarkdown(`${describeRole(city, country)} ${describePopulation(city)}`.trim()),
       formatList([
         formatField('Time zone', describeTimeZone(city.timeZone)),
         formatField('Currency', country.currencyCode && describeCurrency(country.currencyCode)),
@@ -144,7 +149,7 @@ export function composeCitySections(
       formatTextTopic('Country-wide', countryGuide.transport),
     ),
     weather: createFactSection(
-      'the Köppen-Geiger climate class',
+      'Köppen-Geiger climate data',
       formatTextTopic('Through the year', guide?.seasons),
       formatTopic('Climate', describeClimate(koppenClass, city.lat)),
     ),

@@ -17,6 +17,11 @@ import { createProvenance, extractDate } from '../provenance.js';
 import type { CityInput, CountryContext } from '../types.js';
 import type { Section } from './section.js';
 
+// The UK lists no number for a mission, only this one in London.
+const UK_HELPLINE = '+442070085000';
+// An imported office may spell its city without accents.
+const cityNameCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+
 interface MissionList {
   government: Government;
   missions: Mission[];
@@ -66,6 +71,8 @@ function formatMission(mission: Mission, distanceKm?: number): string {
     formatList([
       Boolean(distanceKm) && `About ${distanceKm} km away`,
       formatField('Phone', phoneLinks.join(' or ')),
+      mission.government === 'uk' &&
+        formatField('24-hour line in London', formatPhoneLink(UK_HELPLINE)),
       formatField('Address', escapeMarkdown(address)),
       formatField('E-mail', email && formatLink(email, `mailto:${email}`)),
       url && formatLink(phones.length > 0 ? 'Website' : 'Contact page', url),
@@ -121,7 +128,9 @@ export function composeWardenMessages(context: CountryContext): Section {
 }
 
 export function composeSeekingHelp(city: CityInput, context: CountryContext): Section {
-  const getDistanceKm = (mission: Mission) => city.baseline.distancesKm[mission.city];
+  const distances = Object.entries(city.baseline.distancesKm);
+  const getDistanceKm = (mission: Mission) =>
+    distances.find(([name]) => cityNameCollator.compare(name, mission.city) === 0)?.[1];
   const getSortKey = (mission: Mission) => getDistanceKm(mission) ?? Number.MAX_VALUE;
 
   const lists = listMissions(context);
@@ -139,7 +148,7 @@ export function composeSeekingHelp(city: CityInput, context: CountryContext): Se
   const text = joinBlocks(
     formatEmergencyNumbers(context),
     formatTopic(`Consular help in ${city.name}`, ...formatMissions(true)),
-    formatTopic('Consular help in other cities', ...formatMissions(false)),
+    formatTopic('Consular help elsewhere', ...formatMissions(false)),
     formatTopic('Consular help', lists.length === 0 && formatNoMissionNotice(context)),
   );
   return { text, provenance: createContactProvenance(lists) };

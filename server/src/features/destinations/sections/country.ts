@@ -1,4 +1,4 @@
-import type { AdvisoryText } from '../../../database/tables/destinations.js';
+import type { AdvisoryText, StoredAdvisory } from '../../../database/tables/destinations.js';
 import type { CountrySections } from '../../../http/generated/types.gen.js';
 import { formatCountryName } from '../country-name.js';
 import { formatGovernments, GOVERNMENTS } from '../governments.js';
@@ -32,9 +32,16 @@ function composeEtiquette({ country }: CountryContext): Section {
   };
 }
 
-function formatAttribution({ government, publishedAt, url }: AdvisoryText): string {
+function formatAttribution(
+  { government, publishedAt, url }: AdvisoryText,
+  advisories: StoredAdvisory[],
+): string {
   const { publisher, attribution } = GOVERNMENTS[government];
-  return `${formatLink(publisher, url)}, ${formatDate(publishedAt)}. ${attribution}`;
+  const isOutdated = advisories.some(
+    (advisory) => advisory.government === government && advisory.publishedAt > publishedAt,
+  );
+  const date = isOutdated ? `${formatDate(publishedAt)} (since updated)` : formatDate(publishedAt);
+  return `${formatLink(publisher, url)}, ${date}. ${attribution}`;
 }
 
 function appendImportedText(
@@ -60,7 +67,10 @@ function appendImportedText(
     text: joinBlocks(
       section.text,
       ...currentTexts.map(({ content }) => content.sections[key]),
-      formatTopic('Sources and licences', formatList(currentTexts.map(formatAttribution))),
+      formatTopic(
+        'Sources and licences',
+        formatList(currentTexts.map((text) => formatAttribution(text, advisories))),
+      ),
     ),
     provenance: createProvenance(
       `${section.provenance.source}, followed by official ${names} text`,

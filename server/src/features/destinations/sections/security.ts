@@ -2,7 +2,7 @@ import type { CountryGuide, RegionalWarning } from '../../../database/tables/des
 import type { Government } from '../../../http/generated/types.gen.js';
 import { formatCountryName } from '../country-name.js';
 import { describeScore, formatGovernments } from '../governments.js';
-import { MIN_WARNING_SCORE } from '../levels.js';
+import { getMaxScore, MIN_WARNING_SCORE } from '../levels.js';
 import {
   escapeMarkdown,
   formatBold,
@@ -31,7 +31,7 @@ function formatWarningSentence(
 
 /** Leads the security text, which may date from before a government raised its level. */
 function formatNationalWarning({ country, advisories }: CountryContext): string {
-  const maxScore = Math.max(...advisories.map(({ score }) => score));
+  const maxScore = getMaxScore(advisories);
   if (maxScore < MIN_WARNING_SCORE) return '';
 
   const strictestAdvisories = advisories.filter(({ score }) => score === maxScore);
@@ -95,13 +95,14 @@ function formatCityWarning(
 
 export function composeCitySecurity(city: CityInput, context: CountryContext): Section {
   const { guide } = context.country.baseline;
-  // A regional warning below a national one would make the city seem safer than its country.
-  const warnings = listCityWarnings(context, city.name).filter((warning) =>
-    context.advisories.every(({ score }) => warning.score >= score),
-  );
+  const nationalScore = getMaxScore(context.advisories);
+  const cityWarnings = listCityWarnings(context, city.name);
+  // Only the strictest advice leads, because a milder line beside it would read as a choice.
+  const cityScore = Math.max(nationalScore, getMaxScore(cityWarnings));
+  const warnings = cityWarnings.filter(({ score }) => score === cityScore);
   const text = joinBlocks(
     ...warnings.map((warning) => formatCityWarning(warning, city.name)),
-    formatNationalWarning(context),
+    nationalScore === cityScore && formatNationalWarning(context),
     formatTextTopic('Where to take care', city.baseline.guide?.areasToAvoid),
     formatTopic(
       'Country-wide overview',
