@@ -1,1 +1,148 @@
-export const MapSurface = () => null;
+import { geoCircle } from 'd3-geo';
+import { useEffect, useMemo, useRef, useState, type MouseEvent, type PointerEvent } from 'react';
+import { View } from 'react-native';
+import type { MapMarker, MapRegion, MapSurfaceProps } from '../../../src/services/map';
+import { useTheme } from '../../../src/theme';
+import { useMapColors } from '../../../src/theme/mapColors';
+import {
+  buildPath,
+  COUNTRIES_PATH,
+  fitCamera,
+  getVisibleRegion,
+  projectPoint,
+  unprojectOffset,
+  type Camera,
+  type Size,
+} from './mapProjection';
+
+const KM_PER_DEGREE = 111.2;
+const MIN_SCALE = 0.4;
+const MAX_TAP_DISTANCE = 5;
+
+function Marker({ marker, camera }: { marker: MapMarker; camera: Camera }) {
+  const { x, y } = projectPoint(marker.point);
+  return (
+    <div
+      role={marker.onPress ? 'button' : 'img'}
+      aria-label={marker.label}
+      onClick={marker.onPress}
+      style={{
+        position: 'absolute',
+        left: (x - camera.x) * camera.scale,
+        top: (y - camera.y) * camera.scale,
+        translate: '-50% -50%',
+        zIndex: marker.zIndex,
+        pointerEvents: marker.onPress ? 'auto' : 'none',
+        cursor: 'pointer',
+      }}
+    >
+      {marker.content}
+    </div>
+  );
+}
+
+function OutlineMap({
+  cameraRegion,
+  markers,
+  circle,
+  padding = { top: 0, bottom: 0 },
+  onPress,
+  onRegionChange,
+  size,
+}: MapSurfaceProps & { size: Size }) {
+  const { colors } = useTheme();
+  const { land, water, border, circleFill } = useMapColors();
+  const { width } = size;
+  const height = size.height - padding.top - padding.bottom;
+  const center = { left: width / 2, top: padding.top + height / 2 };
+
+  const dragDistance = useRef(0);
+  const [userMove, setUserMove] = useState<{ origin: MapRegion; camera: Camera }>();
+  const camera = useMemo(
+    () =>
+      userMove?.origin === cameraRegion
+        ? userMove.camera
+        : fitCamera(cameraRegion, { width, height }),
+    [userMove, cameraRegion, width, height],
+  );
+  useEffect(
+    () => onRegionChange?.(getVisibleRegion(camera, { width, height })),
+    [camera, width, height, onRegionChange],
+  );
+  const { x, y, scale } = camera;
+
+  function moveCamera(changes: Partial<Camera>) {
+    setUserMove({ origin: cameraRegion, camera: { ...camera, ...changes } });
+  }
+
+  function handlePointerMove({ buttons, movementX, movementY }: PointerEvent) {
+    if (buttons === 0) return;
+    dragDistance.current += Math.hypot(movementX, movementY);
+    moveCamera({ x: x - movementX / scale, y: y - movementY / scale });
+  }
+
+  function handleClick({ currentTarget, clientX, clientY }: MouseEvent) {
+    if (dragDistance.current > MAX_TAP_DISTANCE) return;
+    const { left, top } = currentTarget.getBoundingClientRect();
+    onPress?.(unprojectOffset(camera, clientX - left - center.left, clientY - top - center.top));
+  }
+
+  const circleShape =
+    circle &&
+    geoCircle()
+      .center([circle.center.lon, circle.center.lat])
+      .radius(circle.radiusKm / KM_PER_DEGREE)();
+  return (
+    <>
+      <svg
+        aria-hidden
+        {...size}
+        style={{ position: 'absolute', background: water, touchAction: 'none' }}
+        onPointerDown={() => (dragDistance.current = 0)}
+        onPointerMove={handlePointerMove}
+        onClick={handleClick}
+        onWheel={({ deltaY }) =>
+          moveCamera({ scale: Math.max(MIN_SCALE, scale * 2 ** (-deltaY / 300)) })
+        }
+      >
+        <g
+          transform={`translate(${center.left - x * scale} ${center.top - y * scale}) scale(${scale})`}
+          strokeLinejoin="round"
+        >
+          <path d={COUNTRIES_PATH} fill={land} stroke={border} strokeWidth={0.8 / scale} />
+          {circleShape && (
+            <path
+              d={buildPath(circleShape) ?? ''}
+              fill={circleFill}
+              stroke={colors.primary}
+              strokeWidth={2 / scale}
+            />
+          )}
+        </g>
+      </svg>
+      <div style={{ position: 'absolute', ...center }}>
+        {markers.map((marker) => (
+          <Marker key={marker.key} marker={marker} camera={camera} />
+        ))}
+      </div>
+    </>
+  );
+}
+
+/** Country outlines with drag, wheel zoom and tap. */
+export function MapSurface(props: MapSurfaceProps) {
+  const [size, setSize] = useState<Size>();
+  return (
+    <View
+      role="group"
+      aria-label={props.label}
+      style={{ flex: 1, overflow: 'hidden' }}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen lower in the stack is hidden and measures zero.
+        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {size && <OutlineMap {...props} size={size} />}
+    </View>
+  );
+}
