@@ -75,6 +75,8 @@ paths:
   /auth/reset:
     get:
       operationId: getResetPage
+      # Mail services append their own parameters to links.
+      x-eov-allow-unknown-query-parameters: true
       tags: [auth]
       summary: Show the reset page without using up the token
       security: []
@@ -614,7 +616,7 @@ paths:
     delete:
       operationId: deleteLocation
       tags: [locations]
-      summary: Remove the location if this session uploaded it
+      summary: Remove the location unless another live session uploaded it
       responses:
         '204':
           description: This session has no stored location

@@ -3,15 +3,21 @@ import { persistStore } from 'redux-persist';
 import { api } from './api/api';
 import { cacheIndexReducer } from './api/cacheIndex';
 import { addApiListeners } from './api/listeners';
+import { alertReadsReducer } from './features/alerts/alertReads';
 import { addAuthListeners } from './features/auth/session';
+import { handledTapsReducer } from './features/notifications/handledTaps';
+import { pushSlice } from './features/notifications/pushState';
 import { deviceSlice } from './store/device';
 import { sessionSlice } from './store/session';
 import type { StartListening, ThunkDependencies } from './store/types';
 
 export const rootReducer = combineReducers({
+  alertReads: alertReadsReducer,
   api: api.reducer,
   cacheIndex: cacheIndexReducer,
   device: deviceSlice.reducer,
+  handledTaps: handledTapsReducer,
+  push: pushSlice.reducer,
   session: sessionSlice.reducer,
 });
 

@@ -1,26 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { buildCity, buildCountry } from '../dev/fake-api/destinationBuilders';
-import { buildFakeUser, type FakeState, type FakeUser } from '../dev/fake-api/state';
+import { buildFakeUser, type FakeUser } from '../dev/fake-api/state';
 import { App } from '../src/App';
 import { SESSION_MARKER_KEY } from '../src/features/auth/session';
 import { createFakeServices } from './fakes/services';
-import { startTestApi } from './testApi';
+import { startTestApi, TEST_TOKEN, type FakeContent } from './testApi';
 
-export const TEST_TOKEN = 'test-token';
-
-interface AppSetup
-  extends Partial<FakeUser>, Partial<Pick<FakeState, 'incidents' | 'countries' | 'cities'>> {
+interface AppSetup extends Partial<FakeUser>, Partial<FakeContent> {
   isSignedIn?: boolean;
 }
-
-let stopApi: (() => Promise<void>) | undefined;
-
-afterEach(async () => {
-  await cleanupAsync();
-  await stopApi?.();
-  stopApi = undefined;
-});
 
 /** Sets up the fake API and a phone with a stored session. Arrange further, then call `launch`. */
 export async function createTestApp({
@@ -31,14 +20,7 @@ export async function createTestApp({
   ...userFields
 }: AppSetup = {}) {
   const user = buildFakeUser(userFields);
-  const api = await startTestApi({
-    users: [user],
-    userByToken: new Map([[TEST_TOKEN, user]]),
-    incidents,
-    countries,
-    cities,
-  });
-  stopApi = api.stop;
+  const api = await startTestApi(user, { incidents, countries, cities });
 
   const services = createFakeServices();
   if (isSignedIn) {

@@ -1,14 +1,32 @@
+import { cleanupAsync } from '@testing-library/react-native';
 import type { RequestHandler } from 'express';
 import { FakeApiError } from '../dev/fake-api/http';
 import { startFakeApi } from '../dev/fake-api/server';
-import type { FakeState } from '../dev/fake-api/state';
+import type { FakeState, FakeUser } from '../dev/fake-api/state';
 import { network } from './device';
 
 /** A method and path, such as "GET /alerts". */
 type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-/** Starts the fake API with a request log and per-route overrides. */
-export async function startTestApi(state: FakeState) {
+export type FakeContent = Pick<FakeState, 'incidents' | 'countries' | 'cities'>;
+
+export const TEST_TOKEN = 'test-token';
+
+let stopApi: (() => Promise<void>) | undefined;
+
+afterEach(async () => {
+  await cleanupAsync();
+  await stopApi?.();
+  stopApi = undefined;
+});
+
+/** Starts the fake API for the current test, with a request log and per-route overrides. */
+export async function startTestApi(user: FakeUser, content: FakeContent) {
+  const state: FakeState = {
+    ...content,
+    users: [user],
+    userByToken: new Map([[TEST_TOKEN, user]]),
+  };
   const requests: { route: string; body: unknown; headers: object }[] = [];
   const overrides = new Map<string, RequestHandler>();
 
@@ -20,8 +38,11 @@ export async function startTestApi(state: FakeState) {
     return override ? override(request, response, next) : next();
   };
 
+  const fakeApi = await startFakeApi(state, { middleware: [interceptRequest] });
+  stopApi = fakeApi.stop;
+
   return {
-    ...(await startFakeApi(state, { middleware: [interceptRequest] })),
+    ...fakeApi,
     state,
     listRequests: (route: Route) => requests.filter((request) => request.route === route),
     overrideRoute: (route: Route, handler: RequestHandler) => overrides.set(route, handler),

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { connectDatabase } from '../src/database/connection.js';
-import { listPendingMigrations } from '../src/database/migrations.js';
 import { createLogger } from '../src/logger.js';
 import { createTemporaryDatabase } from '../test/database.js';
 import { createDatabaseIfMissing, prepareDevDatabase } from './prepare-database.js';
@@ -29,9 +28,7 @@ it('accepts a database that it initialised earlier', async () => {
   const { connection } = await createEmptyDatabase();
   await prepareDevDatabase(connection);
 
-  await prepareDevDatabase(connection);
-
-  expect(await listPendingMigrations(connection.database)).toEqual([]);
+  await expect(prepareDevDatabase(connection)).resolves.toBeUndefined();
 });
 
 it('refuses a non-empty database that it did not initialise', async () => {

@@ -8,5 +8,7 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // By default, a new alert's refetch would wait until every unrelated request has settled.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

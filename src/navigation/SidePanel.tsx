@@ -1,4 +1,5 @@
-import { createContext, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -57,6 +58,12 @@ export function SidePanel({ menu, isEdgeSwipeEnabled, children }: SidePanelProps
     [movePanel],
   );
   useAndroidBack(isOpen, controls.closePanel);
+
+  // A tapped notification would otherwise open its incident under the panel.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (isOpen) return navigation.addListener('state', controls.closePanel);
+  }, [isOpen, navigation, controls]);
 
   const swipe = Gesture.Pan()
     .withTestId('side-panel-swipe')

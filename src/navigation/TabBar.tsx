@@ -53,7 +53,10 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               role="tab"
               aria-label={title}
               aria-selected={focused}
-              onPress={() => navigation.navigate(route.name, route.params)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(route.name, route.params);
+              }}
               style={styles.tab}
             >
               {tabBarIcon?.({ focused, color, size: 22 })}

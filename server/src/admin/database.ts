@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { loadDatabaseUrl } from '../config.js';
 import { connectDatabase, type DatabaseConnection } from '../database/connection.js';
-import { listPendingMigrations } from '../database/migrations.js';
+import { assertDatabaseMigrated } from '../database/migrations.js';
 import { createLogger } from '../logger.js';
 import { OperatorError } from '../operator-error.js';
 
@@ -27,9 +27,7 @@ export async function runWithConnection(action: DatabaseAction): Promise<void> {
 /** Runs a command's `action` on the migrated database at DATABASE_URL. */
 export function runWithDatabase(action: DatabaseAction): Promise<void> {
   return runWithConnection(async (connection) => {
-    if ((await listPendingMigrations(connection.database)).length > 0) {
-      throw new OperatorError('The database has pending migrations. Run: npm run migrate');
-    }
+    await assertDatabaseMigrated(connection.database);
     await action(connection);
   });
 }

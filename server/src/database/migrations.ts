@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { runMigrations as runJobQueueMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
+import { OperatorError } from '../operator-error.js';
 import type { Database, DatabaseConnection } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = new URL('../../migrations/', import.meta.url);
@@ -31,7 +32,9 @@ export async function migrateDatabase({ database, pool }: DatabaseConnection): P
   return results.map((result) => result.migrationName);
 }
 
-export async function listPendingMigrations(database: Database): Promise<string[]> {
+export async function assertDatabaseMigrated(database: Database): Promise<void> {
   const migrations = await createMigrator(database).getMigrations();
-  return migrations.filter(({ executedAt }) => !executedAt).map(({ name }) => name);
+  if (migrations.some(({ executedAt }) => !executedAt)) {
+    throw new OperatorError('The database has pending migrations. Run: npm run migrate');
+  }
 }

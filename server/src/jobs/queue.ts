@@ -12,17 +12,6 @@ interface JobOptions {
   flags?: string[];
 }
 
-function buildAddJobCall(taskName: TaskName, payload: Expression<unknown>, options: JobOptions) {
-  return sql`graphile_worker.add_job(
-    ${taskName},
-    ${payload},
-    priority => ${options.priority ?? null},
-    run_at => ${options.runAt ?? null},
-    max_attempts => ${options.maxAttempts ?? null},
-    flags => ${options.flags ?? null}
-  )`;
-}
-
 /**
  * Adds a job. In a transaction, the job exists only if the transaction commits.
  * A feature declares a task's payload by extending `GraphileWorker.Tasks`.
@@ -33,8 +22,10 @@ export async function enqueueJob<Name extends TaskName>(
   payload: GraphileWorker.Tasks[Name],
   options: JobOptions = {},
 ): Promise<void> {
-  const addJob = buildAddJobCall(taskName, sql.val(JSON.stringify(payload)), options);
-  await sql`select from ${addJob}`.execute(database);
+  const payloadQuery = sql<{
+    payload: typeof payload;
+  }>`(select ${JSON.stringify(payload)}::json as payload)`;
+  await enqueueJobsFromQuery(database, taskName, payloadQuery, options);
 }
 
 /** Adds a job for each row of `payloadQuery`, in one statement. The rows stay in PostgreSQL. */
@@ -44,6 +35,13 @@ export async function enqueueJobsFromQuery<Name extends TaskName>(
   payloadQuery: Expression<{ payload: GraphileWorker.Tasks[Name] }>,
   options: JobOptions,
 ): Promise<void> {
-  const addJob = buildAddJobCall(taskName, sql.ref('payload'), options);
-  await sql`select count(${addJob}) from ${payloadQuery} as payloads`.execute(database);
+  const { runAt = null, maxAttempts = null, priority = null, flags = null } = options;
+  // The two nulls in job_spec are queue_name and job_key.
+  await sql`
+    select count(*) from graphile_worker.add_jobs(array(
+      select (
+        ${taskName}, payload, null, ${runAt}, ${maxAttempts}, null, ${priority}, ${flags}
+      )::graphile_worker.job_spec
+      from ${payloadQuery} as payloads
+    ))`.execute(database);
 }

@@ -31,7 +31,7 @@ describe('start-up', () => {
     const { exitCode, output } = await deployment.spawnProcess().exit;
 
     expect(exitCode).toBe(1);
-    expect(output).toMatch(/^Run "npm run migrate" first.*\n$/);
+    expect(output).toMatch(/^.*Run: npm run migrate\n$/);
   });
 
   it.concurrent('refuses a database that it cannot open', async (test) => {
@@ -41,7 +41,7 @@ describe('start-up', () => {
     const { exitCode, output } = await deployment.spawnProcess({ DATABASE_URL }).exit;
 
     expect(exitCode).toBe(1);
-    expect(output).toMatch(/^Cannot read the database at DATABASE_URL.*\n$/);
+    expect(output).toMatch(/^Cannot connect to the database at DATABASE_URL.*\n$/);
   });
 
   it.concurrent('logs which platform is off', async (test) => {

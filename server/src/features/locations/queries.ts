@@ -49,3 +49,17 @@ export function upsertSessionLocation(
 export async function deleteSessionLocation(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('lastLocations').where('sessionId', '=', sessionId).execute();
 }
+
+/** Deletes the user's location if the session that uploaded it has expired and so cannot do it. */
+export async function deleteOrphanedLocation(database: Database, userId: string): Promise<void> {
+  const liveSessionIds = database
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('expiresAt', '>', new Date().toISOString());
+  await database
+    .deleteFrom('lastLocations')
+    .where('userId', '=', userId)
+    .where((builder) => builder('sessionId', 'is', null).or('sessionId', 'not in', liveSessionIds))
+    .execute();
+}

@@ -200,3 +200,14 @@ it('keeps no location that is uploaded during sign-out', async () => {
 
   expect(await listStoredLocations()).toEqual([]);
 });
+
+it('lets DELETE /location remove a location whose session has expired', async () => {
+  const traveller = await createTestUser(server);
+  await uploadTestLocation(traveller);
+  await server.database.updateTable('sessions').set({ expiresAt: '2020-01-01T00:00Z' }).execute();
+  const newToken = await createSession(server.database, traveller.id, 'password');
+
+  await createApiClient(server, newToken).delete('/location');
+
+  expect(await server.database.selectFrom('lastLocations').selectAll().execute()).toEqual([]);
+});

@@ -9,7 +9,7 @@ import type {
 import type { ApiRequest } from '../../http/types.js';
 import { getSession } from '../auth/access.js';
 import { describePoint } from './geocoding.js';
-import { deleteSessionLocation } from './queries.js';
+import { deleteOrphanedLocation, deleteSessionLocation } from './queries.js';
 import { updateLocation } from './service.js';
 
 export function createLocationRouter({ database }: AppContext): Router {
@@ -23,7 +23,9 @@ export function createLocationRouter({ database }: AppContext): Router {
   );
 
   router.delete('/location', async (request, response) => {
-    await deleteSessionLocation(database, getSession(request).id);
+    const session = getSession(request);
+    await deleteSessionLocation(database, session.id);
+    await deleteOrphanedLocation(database, session.userId);
     response.status(204).end();
   });
 

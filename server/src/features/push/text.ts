@@ -12,7 +12,7 @@ interface PushTextSource {
 const LEVEL_NAMES = ['Low', 'Moderate', 'Medium', 'High', 'Extreme'];
 
 /** Keeps a payload with the longest title and device token under the providers' 4,096 bytes. */
-const MAX_BODY_BYTE_COUNT = 1500;
+const MAX_BODY_BYTE_COUNT = 800;
 
 const graphemeSegmenter = new Intl.Segmenter();
 

@@ -31,7 +31,7 @@ it('sends the documented request', async () => {
   expect(mocks.fcm.acceptedPushes[0]?.payload).toEqual({
     message: {
       token: 'abc123',
-      data: { body: JSON.stringify(TEST_PUSH_DATA), tag: 'incident-id' },
+      data: { body: JSON.stringify(TEST_PUSH_DATA), tag: 'incident-id', title, message: body },
       android: {
         priority: 'HIGH',
         ttl: '86400s',

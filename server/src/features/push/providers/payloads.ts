@@ -34,14 +34,17 @@ export function buildApnsPayload(message: PushMessage) {
   };
 }
 
-/** On Android, expo-notifications reads custom data from a JSON string at `data.body`. */
+/**
+ * On Android, expo-notifications reads custom data from a JSON string at `data.body`. A tap hands
+ * the app only `data`, so the text is repeated there for an incident that is opened offline.
+ */
 export function buildFcmPayload(message: PushMessage) {
   const { token, title, body, data } = message;
   const tag = getCollapseId(message);
   return {
     message: {
       token,
-      data: { body: JSON.stringify(data), tag },
+      data: { body: JSON.stringify(data), tag, title, message: body },
       android: {
         priority: 'HIGH',
         ttl: `${TIME_TO_LIVE_SECONDS}s`,
