@@ -5,6 +5,7 @@ import { cacheIndexReducer } from './api/cacheIndex';
 import { addApiListeners } from './api/listeners';
 import { alertReadsReducer } from './features/alerts/alertReads';
 import { addAuthListeners } from './features/auth/session';
+import { positionSlice, serverLocationReducer } from './features/location/slices';
 import { handledTapsReducer } from './features/notifications/handledTaps';
 import { pushSlice } from './features/notifications/pushState';
 import { deviceSlice } from './store/device';
@@ -17,7 +18,9 @@ export const rootReducer = combineReducers({
   cacheIndex: cacheIndexReducer,
   device: deviceSlice.reducer,
   handledTaps: handledTapsReducer,
+  position: positionSlice.reducer,
   push: pushSlice.reducer,
+  serverLocation: serverLocationReducer,
   session: sessionSlice.reducer,
 });
 
