@@ -8,6 +8,7 @@ import type {
 import { vIncident, vIncidentList, vNearbyIncidentList } from '../../api/generated/valibot.gen';
 
 export const getIncidentListUrl = (window: IncidentWindow) => `/incidents?window=${window}`;
+export const getIncidentUrl = (incidentId: string) => `/incidents/${incidentId}`;
 
 export const incidentsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -25,7 +26,7 @@ export const incidentsApi = api.injectEndpoints({
     }),
     getIncident: build.query<Incident, string>({
       query: (incidentId) => ({
-        url: `/incidents/${incidentId}`,
+        url: getIncidentUrl(incidentId),
         schema: vIncident,
         cache: 'page',
       }),
