@@ -1,8 +1,15 @@
 import { api } from '../../api/api';
-import type { Credentials, Session } from '../../api/generated/types.gen';
-import { vSession } from '../../api/generated/valibot.gen';
+import type {
+  Credentials,
+  PasswordResetRequest,
+  Session,
+  SsoAuthorization,
+  SsoExchange,
+  StartSsoData,
+} from '../../api/generated/types.gen';
+import { vSession, vSsoAuthorization } from '../../api/generated/valibot.gen';
 
-export const { useLoginMutation } = api.injectEndpoints({
+export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     login: build.mutation<Session, Credentials>({
       query: (credentials) => ({
@@ -12,5 +19,22 @@ export const { useLoginMutation } = api.injectEndpoints({
         schema: vSession,
       }),
     }),
+    requestPasswordReset: build.mutation<null, PasswordResetRequest>({
+      query: (resetRequest) => ({ method: 'POST', url: '/auth/forgot', data: resetRequest }),
+    }),
+    // A mutation although it is a GET: each reply carries a single-use state.
+    startSso: build.mutation<SsoAuthorization, StartSsoData['query']>({
+      query: (params) => ({ url: '/auth/sso', params, schema: vSsoAuthorization }),
+    }),
+    exchangeSsoCode: build.mutation<Session, SsoExchange>({
+      query: (exchange) => ({
+        method: 'POST',
+        url: '/auth/sso/exchange',
+        data: exchange,
+        schema: vSession,
+      }),
+    }),
   }),
 });
+
+export const { useRequestPasswordResetMutation } = authApi;

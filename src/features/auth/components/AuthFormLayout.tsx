@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { Header } from '../../../components/Header';
+import { IconTile, type IconName } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { Text } from '../../../components/Text';
+
+/** The frame of the screens that open from Sign-in. */
+export function AuthFormLayout({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Screen header={<Header leading="back" title={title} />}>
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
+
+export function AuthFormIntro({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Card>
+      <Row gap={12}>
+        <IconTile name={icon} />
+        <Column flex={1}>
+          <Text>{text}</Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
