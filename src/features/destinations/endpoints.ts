@@ -2,13 +2,14 @@ import { api } from '../../api/api';
 import type { City, CityList, Country, CountryList } from '../../api/generated/types.gen';
 import { vCity, vCityList, vCountry, vCountryList } from '../../api/generated/valibot.gen';
 
+export const COUNTRY_LIST_URL = '/countries';
 export const getCountryUrl = (countryCode: string) => `/countries/${countryCode}`;
 export const getCityUrl = (cityId: string) => `/cities/${cityId}`;
 
 export const destinationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listCountries: build.query<CountryList, void>({
-      query: () => ({ url: '/countries', schema: vCountryList, cache: 'permanent' }),
+      query: () => ({ url: COUNTRY_LIST_URL, schema: vCountryList, cache: 'permanent' }),
       providesTags: ['Destinations'],
     }),
     listCities: build.query<CityList, void>({

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Country } from '../../../api/generated/types.gen';
+import { Icon } from '../../../components/Icon';
+import { RiskChip } from '../../../components/RiskChip';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { describeLevel } from '../../../format/levels';
+import { radii, spacing, useTheme } from '../../../theme';
+import { createCityDestination } from '../destination';
+import { useOpenDestination } from '../useOpenDestination';
+import { SearchableList } from './SearchableList';
+
+const MAX_TILE_COUNT = 6;
+
+/** A country's main cities as tiles. If there are more, a first tile opens them all in a sheet. */
+export function CityStrip({ country }: { country: Country }) {
+  const { colors } = useTheme();
+  const openDestination = useOpenDestination();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const cities = country.cities.map((city) => createCityDestination(city, country));
+  const tileStyle = [styles.tile, { backgroundColor: colors.surface }];
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.tiles}
+      >
+        {cities.length > MAX_TILE_COUNT && (
+          <Touchable onPress={() => setIsSheetOpen(true)} style={[tileStyle, styles.searchTile]}>
+            <Icon name="magnify" size={24} color={colors.primary} />
+            <Text variant="metadataStrong" color={colors.primary}>
+              All {cities.length} cities
+            </Text>
+          </Touchable>
+        )}
+        {cities.slice(0, MAX_TILE_COUNT).map((city) => (
+          <Touchable
+            key={city.id}
+            aria-label={`${city.name}. ${describeLevel(city.riskLevel)}`}
+            onPress={() => openDestination(city)}
+            style={tileStyle}
+          >
+            <Text variant="bodyStrong">{city.name}</Text>
+            <RiskChip level={city.riskLevel} />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {isSheetOpen && (
+        <Sheet title={country.name} isFullHeight onClose={() => setIsSheetOpen(false)}>
+          <SearchableList
+            searchLabel="Search cities"
+            destinations={cities}
+            onSelect={(city) => {
+              setIsSheetOpen(false);
+              openDestination(city);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  tiles: { paddingHorizontal: spacing.gutter, gap: 8 },
+  tile: { padding: 14, gap: 4, borderRadius: radii.card, alignItems: 'flex-start' },
+  searchTile: { alignItems: 'center', justifyContent: 'center' },
+});

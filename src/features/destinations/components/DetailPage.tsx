@@ -1,0 +1,81 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
+import type { City, Country } from '../../../api/generated/types.gen';
+import { Header } from '../../../components/Header';
+import { Row } from '../../../components/Layout';
+import { RiskChip } from '../../../components/RiskChip';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { StaleDataBanner, type QueryStatus } from '../../../components/states/QueryState';
+import { Text } from '../../../components/Text';
+import { COMPACT_MAX_FONT_SCALE } from '../../../theme';
+import type { DestinationReference } from '../destination';
+import { SavePageButton } from './SavePageButton';
+
+/** The scroll offset at which the name in the LevelCard has left the screen. */
+const NAME_HIDDEN_OFFSET = 60;
+
+export interface PageQuery extends QueryStatus {
+  refetch: () => PromiseLike<unknown>;
+}
+
+interface DetailPageProps {
+  page: DestinationReference;
+  content: Country | City;
+  query: PageQuery;
+  /** Without a LevelCard, the header always shows the name and level. */
+  hasLevelCard: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of a country's tab or a city's page. */
+export function DetailPage({
+  page,
+  content,
+  query,
+  hasLevelCard,
+  scrollRef,
+  children,
+}: DetailPageProps) {
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const title = (isScrolled || !hasLevelCard) && (
+    <Row>
+      <Text
+        variant="cardTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.name}
+      >
+        {content.name}
+      </Text>
+      <RiskChip level={content.riskLevel} />
+    </Row>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          leading="back"
+          title={title}
+          trailing={<SavePageButton page={page} name={content.name} />}
+        />
+      }
+    >
+      <ScrollContent
+        ref={scrollRef}
+        onRefresh={query.refetch}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
+        }
+      >
+        <StaleDataBanner query={query} updatedAt={content.updatedAt} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

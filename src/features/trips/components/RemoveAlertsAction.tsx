@@ -1,0 +1,33 @@
+import type { Profile } from '../../../api/generated/types.gen';
+import { useDeleteProfileMutation } from '../../profiles/endpoints';
+import { formatList } from '../formatList';
+import { useProfileChange } from '../useProfileChange';
+import { TripAction } from './TripAction';
+
+export function RemoveAlertsAction({ profiles }: { profiles: Profile[] }) {
+  const [deleteProfile] = useDeleteProfileMutation();
+  const { submitChange, isBusy } = useProfileChange();
+
+  function removeProfiles() {
+    const names = formatList(profiles.map(({ name }) => `“${name}”`));
+    return submitChange({
+      confirmation: {
+        title: 'Remove trip alerts?',
+        message: `This trip has ended. We'll delete ${names} from your alert profiles. Alerts you have already received stay.`,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      sendRequests: () => Promise.all(profiles.map(({ id }) => deleteProfile(id).unwrap())),
+      successMessage: 'Trip alerts removed',
+    });
+  }
+
+  return (
+    <TripAction
+      icon="bell-off-outline"
+      label="Remove trip alerts"
+      isBusy={isBusy}
+      onPress={removeProfiles}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { describeError } from '../../api/errors';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { useToast } from '../../components/ToastProvider';
+import { PROFILE_LIMIT_MESSAGE } from '../profiles/descriptions';
+import { useProfileActions } from '../profiles/useProfileActions';
+
+interface ProfileChange {
+  confirmation: Parameters<ReturnType<typeof useConfirm>>[0];
+  sendRequests: () => Promise<unknown>;
+  successMessage: string;
+}
+
+/** Confirms a change to the user's profiles, applies it and reports the outcome. */
+export function useProfileChange() {
+  const requestConfirmation = useConfirm();
+  const { checkConnection } = useProfileActions();
+  const { showSuccess, showError } = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function submitChange({ confirmation, sendRequests, successMessage }: ProfileChange) {
+    if (!checkConnection()) return;
+    setIsBusy(true);
+    try {
+      if (!(await requestConfirmation(confirmation))) return;
+      await sendRequests();
+      showSuccess(successMessage);
+    } catch (error) {
+      showError(
+        "Couldn't change your alerts",
+        describeError(error, { profile_limit_reached: PROFILE_LIMIT_MESSAGE }),
+      );
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  return { submitChange, isBusy };
+}
