@@ -1,0 +1,115 @@
+import { useField, useSelector } from '@tanstack/react-form';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Provenance, SectionEdits, SectionKey } from '../../../api/generated/types.gen';
+import { Field } from '../../../components/form/Field';
+import { Input } from '../../../components/form/Input';
+import { getFieldError } from '../../../components/form/useAppForm';
+import { IconTile, type IconName } from '../../../components/Icon';
+import { Column } from '../../../components/Layout';
+import type { Tone } from '../../../theme';
+import { Accordion } from '../../destinations/components/Accordion';
+import { ProvenanceLine } from '../../destinations/components/ProvenanceLine';
+import { SectionMarkdown } from '../../destinations/components/SectionMarkdown';
+import type { ContentFormApi } from '../useContentEditor';
+import { OutlinedSegments } from './OutlinedSegments';
+import { ToggleRow } from './ToggleRow';
+
+type Mode = 'preview' | 'edit';
+
+const MODE_OPTIONS: { value: Mode; label: string }[] = [
+  { value: 'preview', label: 'Preview' },
+  { value: 'edit', label: 'Edit' },
+];
+
+interface SectionState {
+  error: string | undefined;
+  isEdited: boolean;
+  isConfirmed: boolean;
+  isReviewed: boolean | undefined;
+}
+
+function describeSectionState(state: SectionState): { summary: string; tone: Tone } {
+  if (state.error) return { summary: state.error, tone: 'danger' };
+  if (state.isEdited) return { summary: 'Edited, not published yet', tone: 'primary' };
+  if (state.isConfirmed) return { summary: 'Confirmed, not published yet', tone: 'primary' };
+  return state.isReviewed
+    ? { summary: 'Reviewed', tone: 'success' }
+    : { summary: 'Needs review', tone: 'neutral' };
+}
+
+interface SectionEditorProps {
+  form: ContentFormApi;
+  destination: {
+    sections: SectionEdits;
+    sectionProvenance: Partial<Record<SectionKey, Provenance>>;
+  };
+  section: { key: SectionKey; title: string; icon: IconName };
+}
+
+export function SectionEditor({
+  form,
+  destination,
+  section: { key, title, icon },
+}: SectionEditorProps) {
+  const field = useField({ form, name: key });
+  const isConfirmed = useSelector(form.store, ({ values }) =>
+    values.confirmedSections.includes(key),
+  );
+  const [mode, setMode] = useState<Mode>('preview');
+
+  const markdown = field.state.value ?? '';
+  const error = getFieldError(field);
+  const provenance = destination.sectionProvenance[key];
+  const isEdited = markdown !== destination.sections[key];
+  const { summary, tone } = describeSectionState({
+    error,
+    isEdited,
+    isConfirmed,
+    isReviewed: provenance?.isReviewed,
+  });
+
+  function setIsConfirmed(value: boolean) {
+    form.setFieldValue('confirmedSections', (keys) =>
+      value ? [...keys, key] : keys.filter((otherKey) => otherKey !== key),
+    );
+  }
+
+  return (
+    <Accordion title={title} summary={summary} leading={<IconTile name={icon} tone={tone} />}>
+      <OutlinedSegments options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      {mode === 'edit' ? (
+        <Field
+          label="Markdown"
+          error={error}
+          hint="Once you edit a section, advisory imports no longer change it."
+        >
+          <Input
+            label={title}
+            multiline
+            value={markdown}
+            hasError={error !== undefined}
+            onChangeText={field.handleChange}
+            style={styles.input}
+          />
+        </Field>
+      ) : (
+        <SectionMarkdown markdown={markdown} />
+      )}
+      {!isEdited && provenance && (
+        <Column>
+          <ProvenanceLine provenance={provenance} />
+          <ToggleRow
+            label="Confirm as reviewed"
+            hint="Travellers see that an analyst checked it today."
+            value={isConfirmed}
+            onChange={setIsConfirmed}
+          />
+        </Column>
+      )}
+    </Accordion>
+  );
+}
+
+// A long section scrolls inside its input, which keeps the caret above the keyboard.
+const styles = StyleSheet.create({ input: { height: 260 } });

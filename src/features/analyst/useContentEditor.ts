@@ -1,0 +1,80 @@
+import { revalidateLogic, useSelector } from '@tanstack/react-form';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { getErrorCode } from '../../api/errors';
+import type { City, Country } from '../../api/generated/types.gen';
+import { useAppForm } from '../../components/form/useAppForm';
+import { useDiscardPrompt } from '../../components/form/useDiscardPrompt';
+import { useToast } from '../../components/ToastProvider';
+import {
+  buildContentPatch,
+  contentSchema,
+  getContentValues,
+  isCity,
+  mergeContentChanges,
+  type ContentValues,
+} from './contentValues';
+import { useLazyGetCurrentDestinationQuery, useUpdateContentMutation } from './endpoints';
+import { listChangedKeys, type Conflict } from './merge';
+import { CHANGED_PAGE_NOTICE, type Notice } from './notices';
+
+/** The state of the content form. Later values of `initialDestination` are ignored. */
+export function useContentEditor(initialDestination: Country | City) {
+  const { showSuccess } = useToast();
+  const [updateContent] = useUpdateContentMutation();
+  const [fetchDestination] = useLazyGetCurrentDestinationQuery();
+
+  const [defaultValues] = useState(() => getContentValues(initialDestination));
+  // The base revision advances only together with a conflict that the analyst sees.
+  const [destination, setDestination] = useState(initialDestination);
+  const [conflict, setConflict] = useState<Conflict<ContentValues> & Notice>();
+  const [error, setError] = useState<unknown>();
+
+  const form = useAppForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: contentSchema },
+    onSubmit: ({ value }): Promise<void> => saveValues(value).catch(setError),
+  });
+
+  const base = getContentValues(destination);
+  const hasChanges = useSelector(
+    form.store,
+    ({ values }) => listChangedKeys(base, values).length > 0,
+  );
+  const closeAfterSave = useDiscardPrompt(hasChanges);
+
+  function replaceValues(values: ContentValues): void {
+    form.reset(values, { keepDefaultValues: true });
+  }
+
+  function rebaseForm(currentDestination: Country | City): void {
+    const versions = {
+      base,
+      local: form.state.values,
+      remote: getContentValues(currentDestination),
+    };
+    replaceValues(mergeContentChanges(versions));
+    setDestination(currentDestination);
+    setConflict({ ...versions, ...CHANGED_PAGE_NOTICE });
+  }
+
+  async function saveValues(values: ContentValues): Promise<void> {
+    Keyboard.dismiss();
+    setError(undefined);
+    const target = isCity(destination)
+      ? { cityId: destination.id }
+      : { countryCode: destination.code };
+    const result = await updateContent({ ...target, ...buildContentPatch(destination, values) });
+    if (result.data) {
+      showSuccess('Changes published', destination.name);
+      return closeAfterSave();
+    }
+    if (getErrorCode(result.error) !== 'stale_revision') throw result.error;
+    rebaseForm(await fetchDestination(target).unwrap());
+  }
+
+  return { form, destination, conflict, error, hasChanges, replaceValues };
+}
+
+export type ContentFormApi = ReturnType<typeof useContentEditor>['form'];
