@@ -29,8 +29,8 @@ function useAlertStatus() {
     areNotificationsAllowed: isGranted,
     registrationStatus: useAppSelector(selectRegistrationStatus),
     locationPermissionStatus: location.permissionStatus,
-    isLocationUnavailable: location.isUnavailable,
-    hasStoredLocation: location.storedLocation !== undefined,
+    isLocationShared:
+      location.storedLocation !== undefined && !location.isUnavailable && !location.uploadError,
   });
 
   function retryConnection() {

@@ -11,8 +11,8 @@ export interface DeliveryConditions {
   areNotificationsAllowed: boolean | undefined;
   registrationStatus: RegistrationStatus;
   locationPermissionStatus: Permission['status'] | undefined;
-  isLocationUnavailable: boolean;
-  hasStoredLocation: boolean;
+  /** The server has a position, and the latest attempt to read and upload one did not fail. */
+  isLocationShared: boolean;
 }
 
 /** Returns the first condition that keeps an alert from reaching this phone, or `on`. */
@@ -32,8 +32,7 @@ export function getAlertStatus(conditions: DeliveryConditions) {
   if (enabledProfiles.every((profile) => profile.areaType !== 'current_location')) return 'on';
   if (locationPermissionStatus === undefined) return 'checking';
   if (locationPermissionStatus !== 'granted') return 'locationOff';
-  if (conditions.isLocationUnavailable || !conditions.hasStoredLocation) return 'noLocation';
-  return 'on';
+  return conditions.isLocationShared ? 'on' : 'noLocation';
 }
 
 export type AlertStatus = ReturnType<typeof getAlertStatus>;

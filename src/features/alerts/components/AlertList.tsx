@@ -10,6 +10,7 @@ import { useTimeZone } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { insertDayHeadings, type AlertListItem } from '../listItems';
 import type { AlertListQuery } from '../useAlertList';
+import { useNextPageLoader } from '../useNextPageLoader';
 import { AlertRow } from './AlertRow';
 
 /** FlashList's default holds the first visible row in position, which hides a new alert above it. */
@@ -36,11 +37,8 @@ export function AlertList({ alerts, query, header }: AlertListProps) {
   const timeZone = useTimeZone();
   const now = useCurrentTime();
   const scrollProps = useScrollProps(query.refetch);
+  const loadNextPage = useNextPageLoader(query);
   const items = useMemo(() => insertDayHeadings(alerts, timeZone, now), [alerts, timeZone, now]);
-
-  function loadNextPage() {
-    if (query.hasNextPage) void query.fetchNextPage();
-  }
 
   return (
     <FlashList
