@@ -35,6 +35,8 @@ export async function createTestApp({
     /** Starts the app from cold. A second call is a restart that keeps the phone's storage. */
     async launch() {
       await cleanupAsync();
+      // Replies and socket events arrive from the network at any time, so act() cannot wrap them.
+      Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
       await renderAsync(<App services={services} apiUrl={api.url} />);
     },
   };
