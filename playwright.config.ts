@@ -21,7 +21,12 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.screenshots.ts' },
+    {
+      name: 'screenshots',
+      testMatch: '*.screenshots.ts',
+      timeout: 300_000,
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${STATIC_PREVIEW_PORT}`,

@@ -52,6 +52,7 @@ async function captureVariants(page: Page, name: string): Promise<void> {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     images.unshift(
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png` }),
