@@ -1,7 +1,8 @@
 geonamesId: 292968
 overview: >-
   Abu Dhabi is the UAE's capital and the seat of its oil industry and sovereign funds. It is more
-  formal than Dubai and shares its exposure to missile and drone attacks.
+  formal than Dubai and shares its exposure to missile and drone attacks. The UK warned of further
+  regional escalation in January 2027, so keep a departure plan ready.
 businessDistricts: >-
   Financial firms are in ADGM on Al Maryah and Al Reem islands. ADNOC and many hotels line the
   Corniche, and exhibitions are held at ADNEC.

@@ -1,8 +1,8 @@
 geonamesId: 292223
 overview: >-
-  Dubai is the Gulf's main hub for trade, finance and conferences. Street crime is rare, but
-  missiles and drones have reached UAE cities and airports during the regional conflict, so find out
-  where your hotel's shelter area is.
+  Dubai is the Gulf's main hub for trade, finance and conferences. Missiles and drones have reached
+  UAE cities and airports, and the UK reported renewed strikes in the region in January 2027. Ask
+  whether your trip can wait, and find your hotel's shelter area if you go.
 businessDistricts: >-
   Finance is in DIFC, beside Downtown, Business Bay and the World Trade Centre on Sheikh Zayed Road.
   Technology and media firms cluster near Dubai Marina, and logistics at Jebel Ali.

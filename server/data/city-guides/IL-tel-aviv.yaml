@@ -1,7 +1,8 @@
 geonamesId: 293397
 overview: >-
   Tel Aviv is the centre of Israeli finance and technology. It has been a target for missiles and
-  drones, so install the Home Front Command app and ask where the shelter is in every building.
+  drones, so install the Home Front Command app and ask where the shelter is in every building. In
+  January 2027 the UK warned that the regional conflict could escalate further.
 businessDistricts: >-
   Offices line Rothschild Boulevard and the Ayalon corridor around Sarona and the Azrieli towers.
   Others are in Ramat Gan's exchange district and Herzliya Pituach, and most hotels are on the

@@ -16,9 +16,9 @@ protestSites: >-
   Crowds gather at Martyrs' Square, at Riad al-Solh near parliament and outside the central bank in
   Hamra. The airport road is sometimes blocked.
 airportTransfer: >-
-  Rafic Hariri airport was operating in August 2026, but hostilities can stop flights. Have a vetted
-  driver keep to Route 51, which passes the southern suburbs, and wait in the terminal if the road
-  is closed.
+  Rafic Hariri airport was operating in August 2026, but strikes in the region had resumed by
+  January 2027 and flights can stop suddenly. Have a vetted driver keep to Route 51, which passes
+  the southern suburbs, and wait in the terminal if the road is closed.
 transport: >-
   Use your hotel's taxi firm or a company driver. Passengers in shared service taxis have been
   robbed, and many traffic lights do not work.

@@ -1,8 +1,8 @@
 geonamesId: 290030
 overview: >-
   Doha is Qatar's capital, the centre of its gas industry and a major air hub. The country was
-  struck during the regional conflict in 2026, so follow official alerts and learn where your
-  hotel's shelter is.
+  struck during the regional conflict in 2026, and the UK warned in January 2027 that fighting could
+  escalate again. Follow official alerts and learn where your hotel's shelter is.
 businessDistricts: >-
   Ministries, energy firms and hotels are in West Bay. Newer offices are in Msheireb Downtown and
   Lusail.

@@ -1,7 +1,8 @@
 geonamesId: 105343
 overview: >-
   Jeddah is Saudi Arabia's main Red Sea port, a base for trading families and the gateway to Mecca.
-  It has been a target of Houthi missiles and drones since July 2026.
+  It has been a target of Houthi missiles and drones since July 2026, and the UK reported new
+  strikes in the wider region in January 2027.
 businessDistricts: >-
   Offices and hotels are along the Corniche, King Abdulaziz Road, Madinah Road and Tahlia Street, in
   districts such as Al Hamra, Al Andalus and Ash Shati.

@@ -2,7 +2,7 @@ geonamesId: 108410
 overview: >-
   Riyadh is the Saudi capital and the home of its ministries, sovereign fund and regional
   headquarters. Houthi missiles and drones have targeted it since July 2026, so find your hotel's
-  shelter area on arrival.
+  shelter area on arrival. The UK had extended its warning to the capital by January 2027.
 businessDistricts: >-
   Most offices and hotels line King Fahd Road and Olaya Street, up to the King Abdullah Financial
   District. Embassies are in the Diplomatic Quarter to the west.

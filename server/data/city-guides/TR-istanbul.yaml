@@ -17,7 +17,8 @@ protestSites: >-
   Levent. Police close stations and use tear gas, notably on 1 May.
 airportTransfer: >-
   Istanbul Airport is on the M11 metro to Gayrettepe, and Sabiha Gökçen is on the M4 to Kadıköy. By
-  road, allow 60 to 90 minutes or more from either.
+  road, allow 60 to 90 minutes or more from either. Hostilities in the Middle East may disrupt
+  flights, so reconfirm yours.
 transport: >-
   The metro, Marmaray and ferries avoid the bridge traffic and all take the Istanbulkart. Book taxis
   with BiTaksi or Uber, and check that the meter is running.

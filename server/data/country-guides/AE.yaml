@@ -4,8 +4,9 @@ sources:
   us: 2026-10-22
 summary: >-
   The main risk in the UAE is regional conflict: missiles and drones have reached cities, airports
-  and oil facilities, and airspace can close at short notice. Street crime is rare, but social media
-  posts, debts, medicines and public behaviour can all lead to arrest or an exit ban.
+  and oil facilities, and airspace can close at short notice. With strikes in the region renewed,
+  the UK had tightened its advice by January 2027 and opened a register for its nationals here.
+  Social media posts, debts, medicines and public behaviour can also lead to arrest or an exit ban.
 threats:
   - topic: Missile and drone attacks
     text: >-
@@ -27,7 +28,8 @@ threats:
   - topic: Drugs and medicines
     text: >-
       Codeine and some psychiatric medicines need health ministry approval before you fly. CBD
-      products, or drug traces in your blood, can lead to prosecution even in transit.
+      products, or drug traces in your blood, can lead to prosecution even in transit, and
+      trafficking can be punished by death.
 crime: >-
   Violence is rare and petty theft occasional. Hang up on callers who claim to be officials or bank
   staff and want money or personal details. Drinks are sometimes spiked, and a person reporting

@@ -4,17 +4,19 @@ sources:
   us: 2026-07-29
 summary: >-
   Bangladesh has been politically volatile since the 2024 uprising, and rallies, blockades and
-  general strikes can turn violent with little warning. Terrorism, street robbery and dangerous
-  roads add to the risk. Use a pre-arranged car and keep your schedule flexible.
+  general strikes can turn violent with little warning. The UK reported rising unrest in December
+  2026, and terrorism, street robbery and dangerous roads add to the risk. Use a pre-arranged car
+  and keep your schedule flexible.
 threats:
   - topic: Terrorism
     text: >-
       Islamist extremists have targeted Westerners, minorities and the police, above all in Dhaka.
       Restaurants, hotels, rallies and religious festivals are possible targets.
-  - topic: Floods and cyclones
+  - topic: Natural hazards
     text: >-
       The June to October monsoon seriously affects about a third of the country, and cyclones hit
-      the coast. Sylhet and Cox's Bazar are prone to flash floods.
+      the coast. Sylhet and Cox's Bazar are prone to flash floods, and earthquake risk is high
+      around Sylhet and moderate in Dhaka.
   - topic: Shortages
     text: Power cuts are a daily event, and fuel sales have been limited.
   - topic: Local laws

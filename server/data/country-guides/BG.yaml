@@ -10,7 +10,9 @@ threats:
       Tampered cash machines are common in Sofia, Varna and Burgas. Some clubs in Sofia, Bansko and
       Sunny Beach present huge bills and threaten those who object.
   - topic: Natural hazards
-    text: Heavy rain causes floods, and wildfires break out in summer and early autumn.
+    text: >-
+      Heavy rain causes floods, and wildfires break out in summer and early autumn. Small
+      earthquakes are regular but seldom harmful.
   - topic: Local laws
     text: >-
       Carry photo ID. Covering your face in public and photographing military sites are both illegal.

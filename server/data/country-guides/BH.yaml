@@ -4,8 +4,9 @@ sources:
   us: 2026-10-22
 summary: >-
   Iranian missiles and drones have hit Bahrain, including civilian infrastructure, and in July 2026
-  the US embassy warned of possible strikes on central Manama. Leaving can become difficult: in
-  April 2026 the airspace and the causeway to Saudi Arabia closed at the same time.
+  the US embassy warned of possible strikes on central Manama. In January 2027 the UK reported fresh
+  strikes in the region and began registering Britons on the island. Leaving can become difficult:
+  in April 2026 the airspace and the causeway to Saudi Arabia closed at the same time.
 threats:
   - topic: Missile and drone attacks
     text: >-
@@ -18,7 +19,8 @@ threats:
   - topic: Local laws
     text: >-
       Filming or sharing images of security sites or incidents is prohibited, as is spreading
-      unverified reports of attacks. Carry photo ID.
+      unverified reports of attacks. Carry photo ID, and note that drug offences can bring a death
+      sentence.
   - topic: Exit bans
     text: >-
       A court case over a debt, employment or another dispute can keep you in the country until it

@@ -42,12 +42,11 @@ transport: >-
   red lights for fear of robbery.
 regionalWarnings:
   - area: >-
-      Land border areas (the US restricts its staff within 160 km, except at Foz do Iguaçu and the
-      Pantanal)
+      The international land borders (US government staff need authorisation within 160 km of them,
+      except at Foz do Iguaçu and the Pantanal)
     reason: crime and kidnapping
     score: 4
     governments: [us]
-    cities: [Boa Vista, Rio Branco]
   - area: Favelas and other informal settlements in any city
     reason: crime
     score: 4

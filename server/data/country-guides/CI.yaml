@@ -37,11 +37,12 @@ regionalWarnings:
     reason: terrorism and kidnapping
     score: 4
     governments: [canada, uk]
-  - area: Northern Zanzan and Savanes provinces, and Comoé National Park
+  - area: >-
+      Northern Zanzan and Savanes provinces, and Comoé National Park (check the UK's map before
+      visiting Korhogo, in central Savanes)
     reason: terrorism and kidnapping
     score: 4
     governments: [uk]
-    cities: [Korhogo]
   - area: The border with Liberia (within 25 km for Canada and 20 km for the UK)
     reason: militia violence and clashes between communities
     score: 3

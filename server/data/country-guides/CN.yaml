@@ -25,8 +25,8 @@ threats:
   - topic: Local laws
     text: >-
       Carry your original passport and register your address within 24 hours, which hotels do for
-      you. Police run drug tests in bars, and a positive result counts even if the use was legal
-      abroad.
+      you. Drug crimes can carry the death penalty, and police test customers in bars, where a
+      positive result counts even if the use was legal abroad.
   - topic: Natural hazards
     text: >-
       Typhoons disrupt the southern and eastern coasts from May to November. Floods, earthquakes and

@@ -4,8 +4,9 @@ sources:
   us: 2025-05-06
 summary: >-
   Cuba is critically short of fuel, electricity, water, food and medicine, and many airlines have
-  stopped flying there. Visa and Mastercard have not worked since June 2026, so bring enough euros
-  or US dollars for the whole stay and a delayed departure.
+  stopped flying there. By the end of December 2026 the UK had strengthened its warning and updated
+  its guidance on leaving the island. Visa and Mastercard have not worked since June 2026, so bring
+  enough euros or US dollars for the whole stay and a delayed departure.
 threats:
   - topic: Blackouts and shortages
     text: >-

@@ -4,8 +4,8 @@ sources:
   us: 2026-05-31
 summary: >-
   Cyprus has little crime, but it is close to the Middle East conflict, which has disrupted flights.
-  The island is divided by a UN buffer zone, and consular help is limited in the Turkish Cypriot
-  north.
+  In January 2027 the UK warned that new strikes in the region could upset travel again. The island
+  is divided by a UN buffer zone, and consular help is limited in the Turkish Cypriot north.
 threats:
   - topic: Regional conflict
     text: >-

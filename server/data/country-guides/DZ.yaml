@@ -18,8 +18,8 @@ threats:
   - topic: Local laws
     text: >-
       Dual nationals have been stopped from leaving over political activity abroad, and social media
-      posts can count. Same-sex relations carry up to three years in prison, and drinking in public
-      is illegal.
+      posts can count. Same-sex relations carry up to three years in prison, the gravest drug
+      offences can bring a death sentence, and drinking in public is illegal.
   - topic: Natural hazards
     text: >-
       The north has wildfires in July and August, floods from November to March and a risk of

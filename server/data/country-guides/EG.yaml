@@ -3,10 +3,11 @@ sources:
   uk: 2026-08-04
   us: 2025-07-14
 summary: >-
-  Cairo, Alexandria and the Nile Valley are heavily policed, and road accidents and strict
-  security laws are the likeliest sources of trouble. North Sinai, much of the Western Desert and
-  the border zones are unsafe. The wider Middle East conflict can spill over: an apparent drone
-  strike damaged two ships off Damietta in July 2026.
+  Cairo, Alexandria and the Nile Valley are heavily policed, and road accidents and strict security
+  laws are the likeliest sources of trouble. North Sinai, much of the Western Desert and the border
+  zones are unsafe. The wider Middle East conflict can spill over: an apparent drone strike damaged
+  two ships off Damietta in July 2026, and in January 2027 the UK warned of escalation and possible
+  disruption to travel.
 threats:
   - topic: Terrorism
     text: >-
@@ -27,15 +28,15 @@ threats:
       debauchery laws.
   - topic: Landmines
     text: >-
-      Old mines remain in Sinai, the Western Desert and parts of the Mediterranean and Gulf of
-      Suez coasts.
+      Old mines remain in Sinai, the Western Desert and parts of the Mediterranean and Gulf of Suez
+      coasts.
 crime: >-
-  Violent crime is uncommon, but expect overcharging and some bag theft at tourist sites and on
-  the metro. Foreign women are often harassed or touched, and assaults have been reported at Red
-  Sea resorts. Women should share their location when alone in a taxi.
+  Violent crime is uncommon, but expect overcharging and some bag theft at tourist sites and on the
+  metro. Foreign women are often harassed or touched, and assaults have been reported at Red Sea
+  resorts. Women should share their location when alone in a taxi.
 civilUnrest: >-
-  Protests without a permit are illegal and are broken up by force. They are now infrequent and
-  most likely after Friday midday prayers. Simply standing nearby can draw police attention.
+  Protests without a permit are illegal and are broken up by force. They are now infrequent and most
+  likely after Friday midday prayers. Simply standing nearby can draw police attention.
 transport: >-
   Egypt's crash rate is among the worst anywhere. Use a trusted driver, stay off microbuses and do
   not travel between cities after dark. Trains have had fatal collisions and derailments.
@@ -49,8 +50,8 @@ regionalWarnings:
     score: 4
     governments: [us]
   - area: >-
-      Port Said, Ismailia and Suez governorates east of the canal, except the Al Qantra Shark to
-      Ras Sedr road between Al-Ganayen and South Sinai
+      Port Said, Ismailia and Suez governorates east of the canal, except the Al Qantra Shark to Ras
+      Sedr road between Al-Ganayen and South Sinai
     reason: terrorism and military operations
     score: 4
     governments: [canada]
@@ -69,8 +70,8 @@ regionalWarnings:
     governments: [us]
   - area: >-
       The Western Desert beyond the road from Giza to Abu Simbel, including Dakhla, except Marsa
-      Matruh, Siwa, Bahariya, Farafra, Bawati and the White and Black deserts when reached by
-      their designated roads
+      Matruh, Siwa, Bahariya, Farafra, Bawati and the White and Black deserts when reached by their
+      designated roads
     reason: smuggling, terrorism and armed groups
     score: 4
     governments: [canada]
@@ -82,9 +83,9 @@ regionalWarnings:
     score: 3
     governments: [canada, uk]
   - area: >-
-      The desert west of the Nile Valley and Delta, including the Bahariya to Siwa road.
-      Exceptions include Luxor, Qina, Aswan, Abu Simbel, Faiyum, the coast as far as Marsa Matruh,
-      the White and Black deserts, and the five main oasis towns with their approved roads
+      The desert west of the Nile Valley and Delta, including the Bahariya to Siwa road. Exceptions
+      include Luxor, Qina, Aswan, Abu Simbel, Faiyum, the coast as far as Marsa Matruh, the White
+      and Black deserts, and the five main oasis towns with their approved roads
     reason: crime and military operations
     score: 3
     governments: [uk]

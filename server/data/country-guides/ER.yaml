@@ -11,8 +11,7 @@ threats:
   - topic: Armed conflict
     text: >-
       The Ethiopian border is closed and heavily militarised, and fighting could start without
-      notice. Armed groups operate along the Sudanese border, and the one with Djibouti is
-      disputed.
+      notice. Armed groups operate along the Sudanese border, and the one with Djibouti is disputed.
   - topic: Arbitrary detention
     text: >-
       Foreigners have been held without charge and refused consular visits. People of Eritrean
@@ -26,6 +25,9 @@ threats:
       Declare laptops, phones and cameras on arrival or risk losing them when you leave.
       Photographing official buildings is illegal, and same-sex acts carry up to seven years in
       prison.
+  - topic: Earthquakes and volcanoes
+    text: >-
+      Both are possible, although strong quakes are infrequent.
 crime: >-
   Pickpocketing and bag theft are occasional and mostly happen after dark. Banditry is a greater
   risk near the borders and on the coast north of Massawa.
@@ -33,8 +35,8 @@ civilUnrest: >-
   The authorities may shut down phone and internet services during unrest and restrict movement at
   short notice.
 transport: >-
-  Checkpoints outside Asmara inspect travel permits, which take days to issue and must identify
-  your vehicle. Use the yellow official taxis and avoid buses, which are crowded and often crash.
+  Checkpoints outside Asmara inspect travel permits, which take days to issue and must identify your
+  vehicle. Use the yellow official taxis and avoid buses, which are crowded and often crash.
 regionalWarnings:
   - area: Within 25 km of every land border
     reason: military activity, territorial disputes and crime

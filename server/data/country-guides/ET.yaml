@@ -9,17 +9,14 @@ summary: >-
 threats:
   - topic: Armed conflict
     text: >-
-      The army is fighting armed groups across the north, with drone strikes reported in Tigray
-      and Afar and clashes around towns and airports in Amhara. The closed Eritrean border could
-      also flare up.
-  - topic: Kidnapping
+      The army is fighting armed groups across the north, with drone strikes reported in Tigray and
+      Afar and clashes around towns and airports in Amhara. The closed Eritrean border could also
+      flare up.
+  - topic: Kidnapping and terrorism
     text: >-
-      Ransom kidnapping is widespread in Oromia and Amhara, including around Adama (Nazret), and
-      in the western and Somali borderlands. Business people are among the possible targets.
-  - topic: Terrorism
-    text: >-
-      Al-Shabaab threatens Ethiopia from Somalia. Hotels, markets and crowds at religious
-      festivals could be attacked.
+      Ransom kidnappers, whose targets can include business people, are widespread in Oromia and
+      Amhara, including around Adama, and in the western and Somali borderlands. Al-Shabaab could
+      attack hotels, markets or crowds at religious festivals.
   - topic: Detention and exit bans
     text: >-
       A few foreigners have been held arbitrarily, and embassies are not always told. Unpaid
@@ -28,6 +25,10 @@ threats:
     text: >-
       Do not photograph security forces, government buildings, bridges or dams. Same-sex acts and
       owning ivory are illegal, and antiques and religious items need an export permit.
+  - topic: Earthquakes
+    text: >-
+      Tremors are common in Afar, Amhara, Oromia and Tigray, where a small one can still do serious
+      harm.
 crime: >-
   Muggings are increasing, and some victims in Addis Ababa have been threatened with knives or
   choked. Groups of youths jostle or spit on people to pick their pockets. Do not walk after dark,
@@ -37,14 +38,14 @@ civilUnrest: >-
   respond with roadblocks, curfews and cuts to mobile networks.
 transport: >-
   Armed men attack vehicles on some main roads, including the A3 to Bahir Dar. Avoid buses and
-  minibuses, and choose yellow taxis over blue or white ones. After a crash the law requires you
-  to leave the vehicle where it is until police come.
+  minibuses, and choose yellow taxis over blue or white ones. After a crash the law requires you to
+  leave the vehicle where it is until police come.
 regionalWarnings:
   - area: Tigray and Amhara regions
     reason: armed conflict and unrest
     score: 4
     governments: [canada, uk, us]
-    cities: [Gondar, Mek'ele]
+    cities: [Gondar, Mekelle]
   - area: Gambella region
     reason: armed conflict, ethnic violence and kidnapping
     score: 4
@@ -67,7 +68,7 @@ regionalWarnings:
     reason: armed conflict, ethnic violence and unrest
     score: 4
     governments: [us]
-    cities: [Nazrēt]
+    cities: [Adama]
   - area: The West, East, Kellem and Horo Gudru Wollega zones of Oromia
     reason: armed conflict and kidnapping
     score: 4
@@ -86,15 +87,15 @@ regionalWarnings:
     score: 4
     governments: [us]
   - area: >-
-      The border with Somalia. Canada and the UK specify 100 km from Somalia and Kenya in the
-      Somali region, or 30 km in Fafan zone except Wajale and its main road; Canada specifies 10
-      km in Sitti zone
+      The border with Somalia. Canada and the UK specify 100 km from Somalia and Kenya in the Somali
+      region, or 30 km in Fafan zone except Wajale and its main road; Canada specifies 10 km in
+      Sitti zone
     reason: terrorism, kidnapping and landmines
     score: 4
     governments: [canada, uk, us]
   - area: >-
-      The borders with Sudan, South Sudan and Kenya. Canada specifies 20 km; the UK 20 km for
-      Sudan and 10 km for the others, except main roads and towns near Kenya
+      The borders with Sudan, South Sudan and Kenya. Canada specifies 20 km; the UK 20 km for Sudan
+      and 10 km for the others, except main roads and towns near Kenya
     reason: armed conflict, banditry and kidnapping
     score: 4
     governments: [canada, uk, us]
@@ -106,8 +107,8 @@ regionalWarnings:
     score: 3
     governments: [uk]
   - area: >-
-      West Arsi and East Shewa zones, including the A7, except the Adama expressway and 10 km
-      either side of it as far as Bishoftu
+      West Arsi and East Shewa zones, including the A7, except the Adama expressway and 10 km either
+      side of it as far as Bishoftu
     score: 3
     governments: [uk]
   - area: >-

@@ -11,11 +11,11 @@ threats:
   - topic: Fire and drought
     text: Summers are long and dry, which can bring fires and water shortages.
 crime: >-
-  Street crime is rare. People have been mugged at night while walking to or from La Línea in
-  Spain, so take a taxi after dark.
+  Street crime is rare. People have been mugged at night while walking to or from La Línea in Spain,
+  so make that walk only by day.
 transport: >-
-  Traffic keeps to the right, unlike in the UK. Streets are very narrow, and the general limit is
-  50 km/h.
+  Traffic keeps to the right, unlike in the UK. Streets are very narrow, and the general limit is 50
+  km/h.
 emergencyNumbers:
   - service: All emergencies
     number: '999'

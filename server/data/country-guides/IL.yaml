@@ -3,10 +3,10 @@ sources:
   uk: 2026-07-22
   us: 2026-10-22
 summary: >-
-  Israel can come under missile, rocket or drone attack with little warning, and its ceasefires
-  with Hamas, Hezbollah and Iran are fragile. Airlines cancel flights and borders can close when
-  tension rises, so keep a second way out. Install the Home Front Command app and find the shelter
-  wherever you stay or work. Gaza and the West Bank are covered under Palestine.
+  Israel can come under missile, rocket or drone attack with little warning, and in January 2027 the
+  UK reported new strikes in the region and began registering its nationals here. Install the Home
+  Front Command app, find the shelter wherever you stay or work, and keep a second way out, since
+  flights stop and borders can close. Gaza and the West Bank are covered under Palestine.
 threats:
   - topic: Missiles and drones
     text: >-
@@ -19,13 +19,16 @@ threats:
       Haifa. Buses, bus stops and the gates of Jerusalem's Old City are recurring targets.
   - topic: Border areas
     text: >-
-      The frontiers with Gaza, Lebanon, Syria and Egypt see military operations, and some
-      minefields are unfenced.
+      The frontiers with Gaza, Lebanon, Syria and Egypt see military operations, and some minefields
+      are unfenced.
+  - topic: Earthquakes
+    text: >-
+      The country is seismically active, so read your hotel's earthquake instructions along with its
+      shelter plan.
 crime: Ordinary crime is fairly low. Watch your belongings on beaches and in busy tourist areas.
 civilUnrest: >-
-  Large political demonstrations are most likely on Thursday and Saturday evenings and have
-  blocked access to Ben Gurion Airport. Clashes can follow Friday prayers around Jerusalem's Old
-  City.
+  Large political demonstrations are most likely on Thursday and Saturday evenings and have blocked
+  access to Ben Gurion Airport. Clashes can follow Friday prayers around Jerusalem's Old City.
 transport: >-
   Taxis are reliable and a better choice than buses, which have been attacked. Do not drive into
   ultra-Orthodox districts between Friday sunset and Saturday night, as cars are stoned.

@@ -15,28 +15,29 @@ threats:
       eastern states such as Chhattisgarh, Jharkhand and Odisha.
   - topic: Sexual assault
     text: >-
-      Foreign women have been groped and raped, including at tourist sites and on public
-      transport. Avoid travelling alone after dark.
+      Foreign women have been groped and raped, including at tourist sites and on public transport.
+      Avoid travelling alone after dark.
   - topic: Banned devices
     text: >-
-      Travellers have been arrested for carrying unlicensed satellite phones or GPS devices, even
-      in transit. Vapes are also banned.
-  - topic: Monsoon and smog
+      Travellers have been arrested for carrying unlicensed satellite phones or GPS devices, even in
+      transit. Vapes are also banned.
+  - topic: Natural hazards and smog
     text: >-
-      Rain from June to September causes deadly floods, and cyclones hit the coasts between April
-      and December. Winter air in Delhi and other cities can be hazardous.
+      Rain from June to September causes deadly floods, cyclones hit the coasts between April and
+      December, and the Himalayan north and north-east are prone to earthquakes. Winter air in Delhi
+      and other cities can be hazardous.
   - topic: Local laws
     text: >-
-      Alcohol is prohibited in Bihar, Gujarat, Mizoram, Nagaland and Lakshadweep, and several
-      states ban beef. Drug suspects can wait years for trial.
+      Alcohol is prohibited in Bihar, Gujarat, Mizoram, Nagaland and Lakshadweep, and several states
+      ban beef. Drug suspects can wait years for trial.
 crime: >-
   Theft is frequent on public transport and overnight trains, and riders on motorbikes snatch
   valuables. Card skimming and confidence tricks are common, so refuse drivers' offers of cheap
   hotels, tours or gem export deals. Do not accept food or drink from strangers.
 civilUnrest: >-
-  General strikes, called bandh or hartal, and political rallies are frequent and can turn
-  violent, particularly at elections. Curfews and internet shutdowns often follow. Crowds at
-  religious and sporting events have had fatal stampedes.
+  General strikes, called bandh or hartal, and political rallies are frequent and can turn violent,
+  particularly at elections. Curfews and internet shutdowns often follow. Crowds at religious and
+  sporting events have had fatal stampedes.
 transport: >-
   Hire a car with a driver, and use prepaid or officially marked taxis at airports. Roads are
   congested and fatal crashes are frequent. Angry crowds can gather after a collision, so call the

@@ -3,16 +3,16 @@ sources:
   uk: 2026-10-25
   us: 2026-10-22
 summary: >-
-  Jordan is politically stable with little crime, but it has been drawn into the regional
-  conflict. Iran has struck targets in the country since July 2026, including around Aqaba in
-  September. Flights and land crossings can stop at short notice, and you should keep away from
-  military sites and strategic infrastructure.
+  Jordan has been drawn into the regional conflict, and Iran has struck targets in the country since
+  July 2026, including around Aqaba that September. By January 2027 the UK had widened its warning
+  and was registering its nationals amid fears of further escalation. Flights and land crossings can
+  stop at short notice, and you should keep away from military sites and strategic infrastructure.
 threats:
   - topic: Missiles and drones
     text: >-
-      Strikes have been aimed at US-linked sites, and debris from interceptions can fall
-      elsewhere. Go indoors during an alert and touch nothing that has come down. Recording or
-      posting pictures of strikes or damage can be punished severely.
+      Strikes have been aimed at US-linked sites, and debris from interceptions can fall elsewhere.
+      Go indoors during an alert and touch nothing that has come down. Recording or posting pictures
+      of strikes or damage can be punished severely.
   - topic: Terrorism
     text: >-
       Iran-aligned militias have claimed attacks, and other groups may target hotels and shopping
@@ -20,19 +20,19 @@ threats:
       and Zarqa and Ma'an carry a higher risk.
   - topic: Floods and earthquakes
     text: >-
-      Rain from November to March can send deadly torrents down wadis and across roads.
-      Earthquakes are also possible.
+      Rain from November to March can send deadly torrents down wadis and across roads. Earthquakes
+      are also possible.
   - topic: Local laws
     text: >-
-      Insulting the king, public drunkenness and seeking converts to Christianity are crimes.
-      Drones are tightly controlled.
+      Insulting the king, public drunkenness and seeking converts to Christianity are crimes. Drones
+      are tightly controlled.
 crime: >-
-  Bag snatching and pickpocketing occur in crowds and at tourist sites. Women are sometimes
-  harassed and should sit in the back of taxis. Avoid little-known brands of spirits, as methanol
-  killed several people in 2025.
+  Bag snatching and pickpocketing occur in crowds and at tourist sites. Women are sometimes harassed
+  and should sit in the back of taxis. Avoid little-known brands of spirits, as methanol killed
+  several people in 2025.
 civilUnrest: >-
-  Protests usually follow Friday prayers in Amman, the refugee camps and cities such as Irbid,
-  Zarqa and Karak. Most are peaceful, but police may close roads.
+  Protests usually follow Friday prayers in Amman, the refugee camps and cities such as Irbid, Zarqa
+  and Karak. Most are peaceful, but police may close roads.
 transport: >-
   Uber and Careem are safer than yellow taxis, and the small coaster buses are best avoided. The
   Desert Highway has had fatal crashes, and animals and unmarked roadworks make unlit roads

@@ -7,10 +7,11 @@ summary: >-
   seldom accepted, and some outer islands have no phone or internet service. Bring Australian
   dollars and allow spare days.
 threats:
-  - topic: Storms and flooding
+  - topic: Storms and tsunamis
     text: >-
       Wind and sea swells from November to April flood the coast and can cut off outer islands for
-      days. Droughts bring water rationing.
+      days. An offshore earthquake may leave only minutes to escape a tsunami, and droughts bring
+      water rationing.
   - topic: Stray dogs
     text: Visitors have been bitten. Do not run from a dog, and get any bite treated at once.
   - topic: Local laws

@@ -3,21 +3,23 @@ sources:
   uk: 2025-12-10
   us: 2026-01-11
 summary: >-
-  Crime is low in Comoros, but medical and emergency services are minimal, especially on Anjouan
-  and Mohéli. A serious illness or injury usually means evacuation. Power, water and fuel all run
-  short, and you will need cash.
+  Crime is low in Comoros, but medical and emergency services are minimal, especially on Anjouan and
+  Mohéli. A serious illness or injury usually means evacuation. Power, water and fuel all run short,
+  and you will need cash.
 threats:
   - topic: Cyclones
     text: Tropical storms and floods are likeliest between December and May.
-  - topic: Volcano
-    text: Karthala, close to Moroni, last erupted in 2007 and could do so again at any time.
+  - topic: Volcano and earthquakes
+    text: >-
+      Karthala, close to Moroni, last erupted in 2007 and could do so again at any time. The islands
+      are also seismically active.
   - topic: Local laws
     text: >-
       Drinking or being drunk in public is an offence, and same-sex acts carry up to five years in
       prison. Drug convictions bring at least five years.
 crime: >-
-  Pickpocketing and theft from cars are the usual offences. Avoid walking alone at night on
-  beaches or in town centres.
+  Pickpocketing and theft from cars are the usual offences. Avoid walking alone at night on beaches
+  or in town centres.
 civilUnrest: >-
   Protests tend to follow elections and have blocked the road between Moroni and its airport; one
   person died in January 2024. The dispute over Mayotte sometimes prompts anti-French

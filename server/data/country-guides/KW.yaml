@@ -4,9 +4,9 @@ sources:
   us: 2026-10-22
 summary: >-
   Kuwait has been struck by Iranian missiles and drones since July 2026, with both US bases and
-  civilian infrastructure hit. In August 2026 the airport had reduced flights and Terminal 1 was
-  closed, so confirm its status with your airline. Crime is low, but laws on alcohol, conduct and
-  debt are strict.
+  civilian infrastructure hit. The UK eased its advice that August but had tightened it again by
+  January 2027, when it warned that the regional conflict could escalate. Confirm the airport's
+  status with your airline, as flights were reduced and Terminal 1 was closed in August 2026.
 threats:
   - topic: Missiles and drones
     text: >-
@@ -14,12 +14,13 @@ threats:
       shelter when told to and confirm flights before going to the airport.
   - topic: Terrorism
     text: >-
-      Mosques and foreign military installations are the likeliest targets, and security tightens
-      at Shia sites on religious occasions.
+      Mosques and foreign military installations are the likeliest targets, and security tightens at
+      Shia sites on religious occasions.
   - topic: Local laws
     text: >-
       Alcohol, same-sex acts, rude gestures and sharing a room with an unmarried partner are all
-      illegal. Do not photograph oil, industrial or military sites.
+      illegal, and drug smugglers can be sentenced to death. Do not photograph oil, industrial or
+      military sites.
   - topic: Travel bans
     text: >-
       Unpaid fines or bills can stop you leaving, and a bounced cheque means custody without bail.
@@ -33,9 +34,9 @@ civilUnrest: >-
   Approved protests are confined to Al Irada Square in Kuwait City and to citizens. Foreigners who
   join one face arrest and deportation.
 transport: >-
-  Speeding, racing and phone use cause many fatal crashes, and traffic offences can bring prison
-  or deportation. Unofficial taxis are hard to tell from licensed ones, so book through your hotel
-  or an app.
+  Speeding, racing and phone use cause many fatal crashes, and traffic offences can bring prison or
+  deportation. Unofficial taxis are hard to tell from licensed ones, so book through your hotel or
+  an app.
 regionalWarnings:
   - area: Within 5 km of Iraq
     reason: unexploded ordnance

@@ -5,8 +5,9 @@ sources:
 summary: >-
   Fighting between Israel and Hizballah escalated in March 2026, and air strikes have continued
   despite a truce announced that June. The south, the Beqaa Valley and Beirut's southern suburbs are
-  hit most, but nowhere is out of reach. Flights and the airport road can be cut suddenly, so have
-  an exit plan that needs no government help.
+  hit most, but nowhere is out of reach. The UK warned of further regional escalation in January
+  2027, and flights and the airport road can be cut suddenly, so have an exit plan that needs no
+  government help.
 threats:
   - topic: Armed conflict
     text: >-

@@ -9,12 +9,13 @@ summary: >-
 threats:
   - topic: Terrorism
     text: >-
-      Earlier attacks caused deaths. Hotels, places of worship and large gatherings are potential
-      targets.
-  - topic: Floods and landslides
+      The Easter 2019 attacks in Colombo, Negombo and Batticaloa took over 250 lives. Hotels, places
+      of worship and large gatherings are potential targets.
+  - topic: Floods and tsunamis
     text: >-
       The monsoon reaches the south-west from May to September and the north-east from December to
-      February. Rain between the two also closes roads.
+      February. Rain between the two also closes roads, and an earthquake can send a tsunami to the
+      coast.
   - topic: Local laws
     text: >-
       Buddha tattoos, or posing for a photograph with a Buddha statue, can lead to arrest or

@@ -16,8 +16,8 @@ threats:
       Rain from May to November makes many unpaved roads impassable, even for four-wheel drives.
   - topic: Local laws
     text: >-
-      Smuggling diamonds or gold carries a long prison term. Do not photograph ports, airports,
-      bridges or military sites.
+      Smuggling diamonds or gold carries a long prison term, and same-sex acts are a crime. Do not
+      photograph ports, airports, bridges or military sites.
 crime: >-
   Foreigners have been mugged in Mamba Point and Sinkor, the Monrovia districts where most visitors
   stay, and robbed in taxis. Thieves often carry knives or machetes and also work markets, beaches

@@ -32,10 +32,11 @@ transport: >-
   frequent, and the busy Rabat to Casablanca motorway needs particular care. A driver blamed for a
   fatal accident can be held until trial.
 regionalWarnings:
-  - area: A 20 km strip along the Algerian border
+  - area: A 20 km strip along the Algerian border, which takes in Oujda
     reason: military activity and an unclear frontier
     score: 4
     governments: [canada]
+    cities: [Oujda]
   - area: Western Sahara from 30 km west of the Berm to the Algerian and Mauritanian borders
     reason: landmines and military activity
     score: 4

@@ -26,7 +26,7 @@ threats:
   - topic: Local laws
     text: >-
       Disrespectful images of the Buddha, flying a drone without a permit and same-sex acts can all
-      be prosecuted.
+      be prosecuted. Drug trafficking brings at least 15 years and can be a capital offence.
 crime: >-
   Pickpocketing and bag snatching have increased, and foreigners have been mugged. Dealers pass off
   poor gems as investments.

@@ -10,11 +10,13 @@ threats:
   - topic: Terrorism
     text: >-
       Hotels, resorts, markets and other places used by foreigners could be attacked with little
-      warning.
+      warning. Three foreigners were stabbed in Hulhumalé in 2020, and a bomb wounded a politician
+      and bystanders in Malé in 2021.
   - topic: Local laws
     text: >-
       Do not bring in alcohol, vapes or non-Islamic religious material. Drug offences can mean life
-      in prison, and same-sex relations and public worship of other faiths are crimes.
+      in prison or the death penalty, and same-sex relations and public worship of other faiths are
+      crimes.
   - topic: Flooding
     text: Monsoon downpours can swamp low-lying islands, and tsunamis are possible.
 crime: >-

@@ -67,12 +67,12 @@ regionalWarnings:
     reason: organised crime
     score: 3
     governments: [canada, uk]
-    cities: [Reynosa, Heroica Matamoros]
+    cities: [Reynosa, Matamoros]
   - area: Guerrero, except Ixtapa and Zihuatanejo reached by air
     reason: organised crime
     score: 3
     governments: [canada, uk]
-    cities: [Acapulco de Juárez]
+    cities: [Acapulco]
   - area: >-
       Michoacán, except Morelia and Pátzcuaro; the UK also excepts their toll roads and highway 15D
     reason: organised crime

@@ -3,9 +3,10 @@ sources:
   uk: 2026-07-22
   us: 2026-10-22
 summary: >-
-  Oman has little crime, but it is exposed to the conflict in the Middle East and was among the
-  places struck by Iran from July 2026. Flights and airspace can be disrupted at short notice. Laws
-  on behaviour and debt are strict.
+  Oman is exposed to the conflict in the Middle East and was among the places struck by Iran from
+  July 2026. In January 2027, after more strikes in the region, the UK invited Britons in Oman to
+  register for updates, and flights can be disrupted at short notice. There is little crime, but
+  laws on behaviour and debt are strict.
 threats:
   - topic: Regional conflict
     text: >-
@@ -18,8 +19,9 @@ threats:
       Hotels, malls and places of worship are possible targets.
   - topic: Local laws
     text: >-
-      Swearing, rude gestures, public drunkenness, vaping and sex outside marriage are offences.
-      Medicines containing codeine may be restricted.
+      Swearing, rude gestures, public drunkenness, vaping, same-sex acts and sex outside marriage
+      are offences. Medicines containing codeine may be restricted, and some drug crimes are
+      punishable by death.
   - topic: Debts and travel bans
     text: >-
       A bounced cheque counts as a crime, and you must clear debts and traffic fines before leaving.

@@ -19,7 +19,9 @@ threats:
     text: >-
       Tremors are frequent, tsunamis are possible and several southern volcanoes are active.
   - topic: Floods and landslides
-    text: Rain from November to May disrupts Andean roads, railways and flights.
+    text: >-
+      Rain from November to May disrupts Andean roads, railways and flights. National emergencies
+      had been declared over El Niño by the end of December 2026.
 crime: >-
   Mugging is a serious problem in Lima, Cusco and Arequipa, and robbers may have guns, so do not
   resist. Motorcyclists snatch phones, and other thieves stain your clothes and offer to clean them.

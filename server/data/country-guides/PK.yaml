@@ -25,7 +25,8 @@ threats:
   - topic: Local laws
     text: >-
       Blasphemy, even in private or online, can bring a death sentence or mob violence. Posts
-      critical of the government or army can lead to detention, and same-sex acts are illegal.
+      critical of the government or army can lead to detention, same-sex acts are illegal and drug
+      offences are punished severely.
   - topic: Natural hazards
     text: >-
       Monsoon floods can hit any province from late June to early October. Earthquakes are common,
@@ -64,6 +65,7 @@ regionalWarnings:
     reason: cross-border strikes and terrorism
     score: 4
     governments: [canada, uk]
+    cities: [Peshawar]
   - area: The Karakoram Highway between Mansehra and Chilas
     score: 4
     governments: [canada, uk]

@@ -5,7 +5,8 @@ sources:
 summary: >-
   Gaza remains extremely dangerous despite the October 2025 ceasefire, and foreigners cannot leave
   it independently. In the West Bank, Israeli military raids, settler violence and terrorist attacks
-  are frequent. Checkpoints, borders and airspace can close without notice.
+  are frequent. Checkpoints, borders and airspace can close without notice, and the UK began
+  registering its nationals here in January 2027 as the wider conflict flared again.
 threats:
   - topic: Armed conflict
     text: >-

@@ -3,9 +3,10 @@ sources:
   uk: 2026-08-19
   us: 2026-10-22
 summary: >-
-  Qatar has very little crime, but it is exposed to the conflict in the Middle East and was among
-  the places struck by Iran from July 2026. Airspace can close at short notice, so keep a departure
-  plan and know where to shelter. Laws on speech, behaviour and debt are strict.
+  Regional conflict is the main risk in Qatar, which was among the places struck by Iran from July
+  2026. By January 2027 strikes in the region had resumed and the UK was registering its nationals
+  here, so know where to shelter and keep a departure plan in case airspace closes. Crime is rare,
+  but laws on speech, behaviour and debt are strict.
 threats:
   - topic: Regional conflict
     text: >-

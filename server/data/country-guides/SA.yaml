@@ -3,10 +3,11 @@ sources:
   uk: 2026-10-21
   us: 2026-10-23
 summary: >-
-  Saudi Arabia is under missile and drone attack. Since July 2026 Yemen's Houthis have targeted
-  cities, airports and energy sites, including Riyadh and Jeddah, and in October the US ordered its
-  non-emergency staff out. Airspace can close suddenly, and a business dispute or old social media
-  post can stop you leaving.
+  Yemen's Houthis have fired missiles and drones at Saudi cities, airports and energy sites since
+  July 2026, including Riyadh and Jeddah. The US ordered its non-emergency staff out that October,
+  and in January 2027 the UK began registering its nationals in the kingdom after new strikes in the
+  region. Airspace can close suddenly, and a business dispute or old social media post can stop you
+  leaving.
 threats:
   - topic: Missiles and drones
     text: >-

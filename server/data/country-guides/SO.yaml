@@ -46,7 +46,7 @@ regionalWarnings:
     reason: terrorism and kidnapping
     score: 3
     governments: [uk]
-    cities: [Hargeysa]
+    cities: [Hargeisa]
 emergencyNumbers:
   - service: Police
     number: '888'

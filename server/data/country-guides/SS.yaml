@@ -22,7 +22,8 @@ threats:
   - topic: Local laws
     text: >-
       Any photograph, even on a phone, needs a Ministry of Information permit, and plain-clothes
-      officers are watching. Sex between men carries up to 14 years in prison.
+      officers are watching. Sex between men carries up to 14 years in prison, and drug offences can
+      bring life or a death sentence.
 crime: >-
   Shootings, carjackings, rape and armed raids on compounds are common, particularly in Juba, and
   foreigners are among the victims. Crime climbs before Christmas and Easter.

@@ -5,16 +5,14 @@ sources:
 summary: >-
   Syria remains violent and unpredictable under the transitional government that took power in
   December 2024. Bombs hit central Damascus in July 2026, kidnapping is rising and consular help is
-  almost nil. Business travellers are regarded as targets.
+  almost nil. Business travellers are regarded as targets, and fresh strikes in the region, reported
+  in January 2027, may disrupt routes out.
 threats:
-  - topic: Terrorism
+  - topic: Terrorism and kidnapping
     text: >-
-      Daesh attacks throughout the country. The July 2026 blasts struck a crowded café and the
-      street outside the Four Seasons hotel.
-  - topic: Kidnapping
-    text: >-
-      Terrorists and gangs seize Westerners for money or political gain, and hostages have been
-      killed. Ransom abductions are especially frequent in the south and in tribal areas.
+      Daesh attacks throughout the country, and blasts in July 2026 struck a crowded café and the
+      street outside the Four Seasons hotel. Terrorists and gangs seize Westerners and have killed
+      hostages, with ransom abductions most frequent in the south and in tribal areas.
   - topic: Armed conflict
     text: >-
       Sectarian clashes, Israeli air strikes and missile and drone attacks continue, and local armed
@@ -23,10 +21,15 @@ threats:
     text: >-
       Detainees risk torture and disappearance, and communications are probably monitored. Never use
       a phone at a checkpoint or photograph an official building.
-  - topic: Shortages and sanctions
+  - topic: Infrastructure and sanctions
     text: >-
-      Power may run for only a few hours a day, and fuel and clean water are scarce. Bring dollars
-      or euros in cash, and check which sanctions still apply to your business.
+      Power may run for only a few hours a day, fuel and clean water are scarce, and the 2023
+      earthquakes badly damaged the north. Bring dollars or euros in cash, and check which sanctions
+      still apply to your business.
+  - topic: Local laws
+    text: >-
+      Same-sex relations are a crime. Possessing drugs can mean life in prison, and trafficking them
+      execution.
 crime: >-
   Armed robbery and carjacking have grown with the humanitarian crisis, and bribery is widespread.
   Police struggle to respond in the countryside.

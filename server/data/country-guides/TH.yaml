@@ -17,17 +17,18 @@ threats:
       remain. Banditry and clashes also occur near Myanmar in Tak and Mae Hong Son.
   - topic: Local laws
     text: >-
-      Royal insult brings long prison terms, vapes are illegal and cannabis needs a Thai
-      prescription. Since August 2026, foreigners can be deported for misconduct without a
-      conviction.
+      Royal insult brings long prison terms, vapes are illegal, cannabis needs a Thai prescription
+      and hard drugs can bring a death sentence. Since August 2026, foreigners can be deported for
+      misconduct without a conviction.
   - topic: Business and job risks
     text: >-
       Using Thai nominee shareholders to control a company can lead to arrest. People lured by fake
       job offers have been trafficked into scam operations across the border.
-  - topic: Floods and smog
+  - topic: Natural hazards and smog
     text: >-
       Monsoon rain from May to October causes floods, which hit Bangkok badly in September 2026.
-      Dry-season air can be hazardous in Bangkok and Chiang Mai.
+      Dry-season air can be hazardous in Bangkok and Chiang Mai, the north has earthquakes and the
+      coast is exposed to tsunamis.
 crime: >-
   Motorbike riders snatch bags, including from tuk-tuks, and thieves slit them in markets. Watch for
   spiked drinks, padded bar bills, gem scams and card skimming. Never leave your passport as a

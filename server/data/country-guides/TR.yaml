@@ -5,7 +5,8 @@ sources:
 summary: >-
   Terrorism, large protests and earthquakes are the main risks in Türkiye, and the borders with
   Syria and Iraq are dangerous. Criticism of the state, even in an old post, can bring arrest or an
-  exit ban. Hostilities in the Middle East may disrupt flights.
+  exit ban. The UK reported renewed strikes in the Middle East in January 2027, so keep away from
+  military sites and reconfirm flights.
 threats:
   - topic: Terrorism
     text: >-

@@ -8,8 +8,8 @@ summary: >-
 threats:
   - topic: Earthquakes
     text: >-
-      The island is seismically active, and a tsunami can follow hours after a tremor. Read your
-      hotel's safety instructions on arrival.
+      The island is seismically active, and a tsunami can arrive minutes after a tremor, or hours
+      later. Read your hotel's safety instructions on arrival.
   - topic: Typhoons
     text: >-
       The season runs from May to November and peaks from July to September. Storms close offices,

@@ -19,8 +19,10 @@ threats:
     text: >-
       Same-sex relations can bring life in prison. Plastic bags are banned, and Zanzibar fines
       visitors for revealing clothing.
-  - topic: Floods
-    text: Rains from March to May and October to December damage roads and cause landslides.
+  - topic: Floods and earthquakes
+    text: >-
+      Rains from March to May and October to December damage roads and cause landslides. A quake of
+      magnitude 6.0 struck off Mafia Island in 2020.
 crime: >-
   Thieves in cars and on motorbikes grab bags, so never wear the strap across your body. In Dar es
   Salaam and Zanzibar, victims have been seized near hotels and terminals and forced to empty their

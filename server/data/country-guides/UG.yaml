@@ -25,6 +25,10 @@ threats:
     text: >-
       Camouflage clothing, red berets, vapes and shisha are illegal. Do not photograph official
       sites or Owen Falls Dam.
+  - topic: Floods and earthquakes
+    text: >-
+      Rain from March to May and September to November brings floods and landslides that cut rural
+      roads. Earthquakes are also possible.
 crime: >-
   Armed robbery, home invasion and theft from cars in traffic are common in the cities, especially
   at night. Travellers have been drugged in bars and on buses. Use indoor ATMs and do not walk after

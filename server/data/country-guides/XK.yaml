@@ -19,6 +19,10 @@ threats:
   - topic: Smog and power cuts
     text: >-
       Coal and wood smoke makes winter air hazardous. Outages are frequent, including in Pristina.
+  - topic: Earthquakes
+    text: >-
+      Tremors are common. The last notable one, in 2010, measured 4.5 and was centred north of
+      Pristina.
 crime: >-
   Pickpockets target foreigners in Pristina, at the airport and on public transport, and thieves
   favour luxury and four-wheel-drive cars. Gang shootings and car bombs are not aimed at visitors.

@@ -4,8 +4,9 @@ sources:
   us: 2026-10-23
 summary: >-
   Civil war, terrorism and kidnapping make all of Yemen, including Socotra, extremely dangerous.
-  Houthi missile and drone attacks have escalated since July 2026. The British and US embassies are
-  closed, there is no evacuation service, and emergency numbers may not be answered.
+  Houthi missile and drone attacks have escalated since July 2026, and the UK reported more strikes
+  in the region in January 2027. The British and US embassies are closed, there is no evacuation
+  service, and emergency numbers may not be answered.
 threats:
   - topic: Kidnapping and detention
     text: >-
