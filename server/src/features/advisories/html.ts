@@ -2,7 +2,7 @@ import TurndownService from 'turndown';
 import { escapeMarkdown, formatLink } from '../destinations/markdown.js';
 import { linkPhoneNumbers } from './phone-links.js';
 
-export interface HtmlOptions {
+interface HtmlOptions {
   /** The address of the page, against which its relative links resolve. */
   pageUrl: string;
   /** The country of numbers with no calling code. Without it, they stay text. */
@@ -26,7 +26,7 @@ const REMOVED_ELEMENT =
 const REMOVED_CLASS_NAME = 'span-3 ha-office';
 const NO_BREAK_SPACE = /&nbsp;|[\u00a0\u202f]/g;
 // Markdown does not close emphasis at the start of a line.
-const BREAK_BEFORE_END_TAGS = /(?:<br ?\/?>\s*)+((?:<\/(?:b|i|u|strong|em)>)+)/gi;
+const BREAK_BEFORE_END_TAGS = /(?:<br ?\/?>\s*)+((?:<\/(?:b|i|u|strong|em|span)>)+)/gi;
 const ADJACENT_BOLD_MARKERS = /(?<![\\*])\*{4}(?!\*)/g;
 const LIST_ELEMENT = /^[OU]L$/;
 // Canada folds its subtopics, which stand below `h3` headings, into `details` elements.

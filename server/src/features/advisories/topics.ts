@@ -3,7 +3,7 @@ import { GOVERNMENTS } from '../destinations/governments.js';
 import { joinBlocks } from '../destinations/markdown.js';
 
 /** A heading and the Markdown below it. */
-export interface Topic {
+interface Topic {
   title: string;
   body: string;
 }

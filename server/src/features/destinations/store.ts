@@ -60,14 +60,14 @@ export async function loadDestinations(database: Database, countryCodes: string[
   const countries = await database
     .selectFrom('countries')
     .select(COUNTRY_INPUT_COLUMNS)
-    .where(({ eb, or, selectFrom }) =>
-      or([
+    .where((eb) =>
+      eb.or([
         eb('code', 'in', countryCodes),
         eb('administeredBy', 'in', countryCodes),
         eb(
           'code',
           'in',
-          selectFrom('countries').select('administeredBy').where('code', 'in', countryCodes),
+          eb.selectFrom('countries').select('administeredBy').where('code', 'in', countryCodes),
         ),
       ]),
     )

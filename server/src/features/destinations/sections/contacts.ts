@@ -1,4 +1,3 @@
-import { isValidPhoneNumber } from 'libphonenumber-js/max';
 import type { Mission } from '../../../database/tables/destinations.js';
 import type { Government, Provenance } from '../../../http/generated/types.gen.js';
 import { formatCountryName } from '../country-name.js';
@@ -19,6 +18,8 @@ import type { Section } from './section.js';
 
 // The UK lists no number for a mission, only this one in London.
 const UK_HELPLINE = '+442070085000';
+// An imported phone value with no valid number in it stays as the publisher wrote it.
+const E164_NUMBER = /^\+\d+$/;
 // An imported office may spell its city without accents.
 const cityNameCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
 
@@ -64,7 +65,7 @@ function formatMissionName({ name, city, hostCountryName }: Mission): string {
 function formatMission(mission: Mission, distanceKm?: number): string {
   const { address, phones, email, url } = mission;
   const phoneLinks = phones.map((phone) =>
-    isValidPhoneNumber(phone) ? formatPhoneLink(phone) : escapeMarkdown(phone),
+    E164_NUMBER.test(phone) ? formatPhoneLink(phone) : escapeMarkdown(phone),
   );
   return joinBlocks(
     formatBold(formatMissionName(mission)),
@@ -105,10 +106,7 @@ export function composeEmbassyContacts(context: CountryContext): Section {
     formatTopic(GOVERNMENTS[government].name, ...missions.map((mission) => formatMission(mission))),
   );
   return {
-    text: joinBlocks(
-      joinBlocks(...topics) || formatNoMissionNotice(context),
-      formatEmergencyNumbers(context),
-    ),
+    text: joinBlocks(...topics) || formatNoMissionNotice(context),
     provenance: createContactProvenance(lists),
   };
 }

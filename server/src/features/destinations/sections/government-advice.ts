@@ -1,14 +1,8 @@
 import type { Advisory } from '../../../http/generated/types.gen.js';
 import { formatCountryName } from '../country-name.js';
 import { GOVERNMENTS } from '../governments.js';
-import {
-  escapeMarkdown,
-  formatBold,
-  formatDate,
-  formatLink,
-  formatTopic,
-  joinBlocks,
-} from '../markdown.js';
+import { getMaxScore, MIN_WARNING_SCORE } from '../levels.js';
+import { escapeMarkdown, formatDate, formatTopic, joinBlocks } from '../markdown.js';
 import { createAdvisoryProvenance } from '../provenance.js';
 import type { CountryContext } from '../types.js';
 import { listAdvisorySummaries, listRegionalWarnings } from '../warnings.js';
@@ -34,16 +28,16 @@ function formatWarnings(
   );
 }
 
-function formatAdvisory(advisory: Advisory, context: CountryContext): string {
-  const { name, adjective } = GOVERNMENTS[advisory.government];
-  return formatTopic(
-    name,
-    `${formatBold(`${advisory.label}.`)} Updated ${formatDate(advisory.publishedAt)}.`,
-    formatWarnings(advisory, context),
-    formatLink(`Read the full ${adjective} advisory`, advisory.url),
-  );
+function formatNoRegionNotice({ country, advisories }: CountryContext): string {
+  const name = formatCountryName(country);
+  const notice =
+    getMaxScore(advisories) >= MIN_WARNING_SCORE
+      ? `The advice against travel covers all of ${name}.`
+      : `None of these governments warns against travel to any part of ${name}.`;
+  return escapeMarkdown(`${notice} Read the full advisory before you travel.`);
 }
 
+/** Adds the regions to a page's `advisories`, which hold each government's level, date and link. */
 export function composeGovernmentAdvice(context: CountryContext): Section {
   const { country, advisories, parent } = context;
   if (parent) {
@@ -51,7 +45,10 @@ export function composeGovernmentAdvice(context: CountryContext): Section {
     return { text: escapeMarkdown(text), provenance: createAdvisoryProvenance(parent.advisories) };
   }
   const topics = listAdvisorySummaries(context).map((advisory) =>
-    formatAdvisory(advisory, context),
+    formatTopic(GOVERNMENTS[advisory.government].name, formatWarnings(advisory, context)),
   );
-  return { text: joinBlocks(...topics), provenance: createAdvisoryProvenance(advisories) };
+  return {
+    text: joinBlocks(...topics) || formatNoRegionNotice(context),
+    provenance: createAdvisoryProvenance(advisories),
+  };
 }

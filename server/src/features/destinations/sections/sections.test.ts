@@ -14,6 +14,18 @@ describe('a country page', () => {
     );
   });
 
+  it('lists only the governments that have regional warnings', async () => {
+    const { sections } = await getCountry(server.database, 'UA');
+
+    expect(sections.govAdvice.match(/^## .*/gm)).toEqual(['## United Kingdom']);
+  });
+
+  it('says that a national warning with no regions covers the whole country', async () => {
+    const { sections } = await getCountry(server.database, 'AF');
+
+    expect(sections.govAdvice).toContain('covers all of Afghanistan');
+  });
+
   it('says whose level a territory with no advisory takes', async () => {
     const { levelProvenance } = await getCountry(server.database, 'JE');
 
