@@ -14,7 +14,7 @@ export type MapColors = typeof lightMapColors;
 
 const darkMapColors: MapColors = {
   land: '#283140',
-  water: '#111C2E',
+  water: '#0A1220',
   border: '#4A5568',
   road: '#3A4557',
   label: '#B6BECB',

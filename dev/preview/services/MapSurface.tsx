@@ -6,9 +6,9 @@ import { useTheme } from '../../../src/theme';
 import { useMapColors } from '../../../src/theme/mapColors';
 import {
   buildPath,
-  COUNTRIES_PATH,
   fitCamera,
   getVisibleRegion,
+  listNearbyOutlines,
   projectPoint,
   unprojectOffset,
   type Camera,
@@ -109,7 +109,9 @@ function OutlineMap({
           transform={`translate(${center.left - x * scale} ${center.top - y * scale}) scale(${scale})`}
           strokeLinejoin="round"
         >
-          <path d={COUNTRIES_PATH} fill={land} stroke={border} strokeWidth={0.8 / scale} />
+          {listNearbyOutlines(camera, size).map(({ id, path }) => (
+            <path key={id} d={path} fill={land} stroke={border} strokeWidth={0.8 / scale} />
+          ))}
           {circleShape && (
             <path
               d={buildPath(circleShape) ?? ''}

@@ -1,4 +1,4 @@
-import { geoMercator, geoPath } from 'd3-geo';
+import { geoMercator, geoPath, type ExtendedFeatureCollection } from 'd3-geo';
 import { feature } from 'topojson-client';
 import atlas from 'world-atlas/countries-50m.json';
 import type { Coordinates } from '../../../src/api/generated/types.gen';
@@ -21,7 +21,21 @@ const UNITS_PER_DEGREE = (projection.scale() * Math.PI) / 180;
 const topology = atlas as unknown as Parameters<typeof feature>[0];
 
 export const buildPath = geoPath(projection);
-export const COUNTRIES_PATH = buildPath(feature(topology, 'countries')) ?? '';
+const { features } = feature(topology, 'countries') as unknown as ExtendedFeatureCollection;
+const outlines = features.map((country, id) => ({
+  id,
+  path: buildPath(country) ?? '',
+  bounds: buildPath.bounds(country),
+}));
+
+/** The outlines within one view's size of the camera. Drawing all of them makes a drag slow. */
+export function listNearbyOutlines({ x, y, scale }: Camera, { width, height }: Size) {
+  return outlines.filter(
+    ({ bounds: [[left, top], [right, bottom]] }) =>
+      Math.max(left - x, x - right) * scale < width &&
+      Math.max(top - y, y - bottom) * scale < height,
+  );
+}
 
 export function projectPoint({ lat, lon }: Coordinates) {
   const [x, y] = projection([lon, lat]) ?? [0, 0];

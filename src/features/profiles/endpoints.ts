@@ -11,7 +11,7 @@ import { vProfile, vProfileList, vProfilePreview } from '../../api/generated/val
 
 export const PROFILES_URL = '/profiles';
 
-export const profilesApi = api.injectEndpoints({
+const profilesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listProfiles: build.query<ProfileList, void>({
       query: () => ({ url: PROFILES_URL, schema: vProfileList, cache: 'permanent' }),
@@ -28,6 +28,16 @@ export const profilesApi = api.injectEndpoints({
     }),
     createProfile: build.mutation<Profile, NewProfile>({
       query: (profile) => ({ method: 'POST', url: PROFILES_URL, data: profile, schema: vProfile }),
+      // Lists the profile without waiting for the refetch.
+      async onQueryStarted(_profile, { dispatch, queryFulfilled }) {
+        const reply = await queryFulfilled.catch(() => undefined);
+        if (!reply) return;
+        dispatch(
+          profilesApi.util.updateQueryData('listProfiles', undefined, ({ items }) => {
+            if (!items.some(({ id }) => id === reply.data.id)) items.push(reply.data);
+          }),
+        );
+      },
       invalidatesTags: ['Profiles'],
     }),
     updateProfile: build.mutation<Profile, ProfilePatch & { id: string }>({
@@ -37,10 +47,28 @@ export const profilesApi = api.injectEndpoints({
         data: patch,
         schema: vProfile,
       }),
+      // Shows the change at once, and takes it back if the request fails.
+      onQueryStarted({ id, ...patch }, { dispatch, queryFulfilled }) {
+        const { undo } = dispatch(
+          profilesApi.util.updateQueryData('listProfiles', undefined, ({ items }) => {
+            const profile = items.find((item) => item.id === id);
+            if (profile) Object.assign(profile, patch);
+          }),
+        );
+        queryFulfilled.catch(undo);
+      },
       invalidatesTags: ['Profiles'],
     }),
     deleteProfile: build.mutation<void, string>({
       query: (profileId) => ({ method: 'DELETE', url: `${PROFILES_URL}/${profileId}` }),
+      onQueryStarted(profileId, { dispatch, queryFulfilled }) {
+        const { undo } = dispatch(
+          profilesApi.util.updateQueryData('listProfiles', undefined, (list) => {
+            list.items = list.items.filter(({ id }) => id !== profileId);
+          }),
+        );
+        queryFulfilled.catch(undo);
+      },
       invalidatesTags: ['Profiles'],
     }),
   }),

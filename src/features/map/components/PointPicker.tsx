@@ -71,5 +71,5 @@ export function PointPicker({ point, onChange, radiusKm, threatLevel }: PointPic
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 190, borderRadius: radii.card, overflow: 'hidden' },
+  frame: { height: 156, borderRadius: radii.card, overflow: 'hidden' },
 });

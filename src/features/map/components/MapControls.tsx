@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IncidentWindow } from '../../../api/generated/types.gen';
+import { vIncidentWindow } from '../../../api/generated/valibot.gen';
+import { MenuButton } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/Layout';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { floatingShadow, radii, spacing, useTheme } from '../../../theme';
+import { LegendSheet } from './LegendSheet';
+
+/** The toolbar's row with its margins, below the top inset. */
+export const TOOLBAR_HEIGHT = 70;
+/** Kept free above the sheet for the map provider's logo and legal link. */
+const LEGAL_LABEL_HEIGHT = 28;
+
+const WINDOW_OPTIONS = vIncidentWindow.options.map((value) => ({ value, label: value }));
+
+interface MapToolbarProps {
+  leading: 'menu' | 'back';
+  timeWindow: IncidentWindow;
+  onTimeWindowChange: (timeWindow: IncidentWindow) => void;
+  /** Banners, shown under the row. */
+  children: ReactNode;
+}
+
+export function MapToolbar({ leading, timeWindow, onTimeWindowChange, children }: MapToolbarProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Column gap={spacing.cardGap} style={[styles.toolbar, { top: insets.top + 8 }]}>
+      <Row gap={12}>
+        {leading === 'menu' ? (
+          <MenuButton isFloating />
+        ) : (
+          <IconButton icon="arrow-left" label="Go back" isFloating onPress={navigation.goBack} />
+        )}
+        <View style={styles.windowSwitch}>
+          <SegmentedControl
+            options={WINDOW_OPTIONS}
+            value={timeWindow}
+            onChange={onTimeWindowChange}
+          />
+        </View>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+interface MapButtonsProps {
+  sheetHeight: number;
+  /** Omit it to hide the recentre button. */
+  onRecenter?: () => void;
+}
+
+export function MapButtons({ sheetHeight, onRecenter }: MapButtonsProps) {
+  const { colors } = useTheme();
+  const [isLegendOpen, setIsLegendOpen] = useState(false);
+  return (
+    <>
+      <Column gap={8} style={[styles.buttons, { bottom: sheetHeight + LEGAL_LABEL_HEIGHT }]}>
+        <IconButton
+          icon="format-list-bulleted"
+          label="Map legend"
+          isFloating
+          onPress={() => setIsLegendOpen(true)}
+        />
+        {onRecenter && (
+          <IconButton
+            icon="crosshairs-gps"
+            label="Centre on my location"
+            color={colors.primary}
+            isFloating
+            onPress={onRecenter}
+          />
+        )}
+      </Column>
+      {isLegendOpen && <LegendSheet onClose={() => setIsLegendOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  windowSwitch: { ...floatingShadow, flex: 1, borderRadius: radii.alertCard },
+  buttons: { position: 'absolute', right: spacing.gutter },
+});

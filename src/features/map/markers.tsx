@@ -1,0 +1,58 @@
+import type { Coordinates, IncidentSummary } from '../../api/generated/types.gen';
+import { describeLevel } from '../../format/levels';
+import { formatCount } from '../../format/text';
+import type { MapMarker } from '../../services/map';
+import type { IncidentCluster } from './clustering';
+import { ClusterPin, IncidentPin, PositionDot } from './components/Pins';
+
+/** Markers stack by level from 0 for closed incidents, with the position dot under them all. */
+const POSITION_Z_INDEX = -1;
+const HIGHLIGHT_Z_INDEX = 6;
+/** Wider than a cluster, so that the position shows around one that covers it. */
+const POSITION_HALO_DIAMETER = 76;
+
+export function createIncidentMarker(
+  { id, title, lat, lon, threatLevel, status }: IncidentSummary,
+  { isHighlighted, onPress }: { isHighlighted: boolean; onPress: () => void },
+): MapMarker {
+  const isClosed = status === 'closed';
+  const activeLevel = isClosed ? 0 : threatLevel;
+  return {
+    key: `incident:${id}:${threatLevel}:${isClosed}:${isHighlighted}`,
+    point: { lat, lon },
+    label: `Pin: ${title}. ${describeLevel(threatLevel)}${isClosed ? '. Closed' : ''}`,
+    content: (
+      <IncidentPin threatLevel={threatLevel} isClosed={isClosed} isHighlighted={isHighlighted} />
+    ),
+    zIndex: isHighlighted ? HIGHLIGHT_Z_INDEX : activeLevel,
+    onPress,
+  };
+}
+
+export function createClusterMarker(
+  { point, incidentCount, minIncidentId, maxActiveLevel }: IncidentCluster,
+  onPress: () => void,
+): MapMarker {
+  const isClosed = maxActiveLevel === 0;
+  const levelText = isClosed ? 'All closed' : `Highest: ${describeLevel(maxActiveLevel)}`;
+  return {
+    key: `cluster:${minIncidentId}:${incidentCount}:${maxActiveLevel}`,
+    point,
+    label: `Group of ${formatCount(incidentCount, 'incident')}. ${levelText}`,
+    content: (
+      <ClusterPin incidentCount={incidentCount} threatLevel={maxActiveLevel} isClosed={isClosed} />
+    ),
+    zIndex: maxActiveLevel,
+    onPress,
+  };
+}
+
+export function createPositionMarker(point: Coordinates): MapMarker {
+  return {
+    key: 'position',
+    point,
+    label: 'Your location',
+    content: <PositionDot haloDiameter={POSITION_HALO_DIAMETER} />,
+    zIndex: POSITION_Z_INDEX,
+  };
+}
