@@ -25,7 +25,6 @@ export default defineConfig({
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 300_000,
-      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
   use: {

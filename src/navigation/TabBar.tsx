@@ -4,16 +4,17 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { floatingShadow, radii, useTheme } from '../theme';
+import { floatingShadow, MIN_TOUCH_SIZE, radii, useTheme } from '../theme';
 
 const BAR_HEIGHT = 66;
 const BAR_MARGIN = 8;
 const MAX_TAB_WIDTH = 100;
+const NARROW_TAB_WIDTH = 60;
 
 /** The space that the home bar and, inside a tab, the floating tab bar cover. */
 export function useBottomInset(): number {
@@ -33,6 +34,7 @@ export function createTabOptions(title: string, icon: IconName): BottomTabNaviga
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const maxWidth = state.routes.length * MAX_TAB_WIDTH;
+  const isNarrow = useWindowDimensions().width / state.routes.length < NARROW_TAB_WIDTH;
 
   return (
     <View style={[styles.container, { bottom: insets.bottom + BAR_MARGIN }]}>
@@ -60,7 +62,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               style={styles.tab}
             >
               {tabBarIcon?.({ focused, color, size: 22 })}
-              <Text variant="caption" color={color} allowFontScaling={false}>
+              <Text
+                variant="caption"
+                color={color}
+                allowFontScaling={false}
+                style={isNarrow && styles.narrowLabel}
+              >
                 {title}
               </Text>
             </Touchable>
@@ -88,5 +95,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     flexDirection: 'row',
   },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });
