@@ -1,5 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, useTheme, type Theme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -56,7 +55,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden size={18} color={text} />}
+      {isBusy && <ActivityIndicator aria-hidden color={text} />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 20} color={text} />}
       <Text
         variant="bodyStrong"
