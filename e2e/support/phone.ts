@@ -68,7 +68,7 @@ export function createPhone(page: Page, server: E2eServer) {
 
     /** Cuts HTTP to the server but not to the preview, so that the app can restart offline. */
     async setAirplaneMode(isEnabled: boolean): Promise<void> {
-      const pattern = `${server.url}/**`;
+      const pattern = `http://*:${server.port}/**`;
       if (isEnabled) await page.route(pattern, (route) => route.abort('internetdisconnected'));
       else await page.unroute(pattern);
       await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
