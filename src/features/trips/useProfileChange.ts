@@ -16,13 +16,14 @@ export function useProfileChange() {
   const requestConfirmation = useConfirm();
   const { checkConnection } = useProfileActions();
   const { showSuccess, showError } = useToast();
-  const [isBusy, setIsBusy] = useState(false);
+  const [status, setStatus] = useState<'idle' | 'confirming' | 'sending'>('idle');
 
   async function submitChange({ confirmation, sendRequests, successMessage }: ProfileChange) {
     if (!checkConnection()) return;
-    setIsBusy(true);
+    setStatus('confirming');
     try {
       if (!(await requestConfirmation(confirmation))) return;
+      setStatus('sending');
       await sendRequests();
       showSuccess(successMessage);
     } catch (error) {
@@ -31,9 +32,9 @@ export function useProfileChange() {
         describeError(error, { profile_limit_reached: PROFILE_LIMIT_MESSAGE }),
       );
     } finally {
-      setIsBusy(false);
+      setStatus('idle');
     }
   }
 
-  return { submitChange, isBusy };
+  return { submitChange, isConfirming: status === 'confirming', isSending: status === 'sending' };
 }

@@ -48,9 +48,16 @@ export function AdvisoryCard({ advisory }: { advisory: Advisory }) {
       <Text variant="cardTitle" color={text}>
         {advisory.label}
       </Text>
-      <Text variant="metadata" color={text}>
-        {advisory.hasRegionalWarning ? `Regional warnings · Updated ${date}` : `Updated ${date}`}
-      </Text>
+      <Row justify="space-between" wrap style={styles.details}>
+        <Text variant="metadata" color={text}>
+          Updated {date}
+        </Text>
+        {advisory.hasRegionalWarning && (
+          <Text variant="metadataStrong" color={text}>
+            Regional warnings
+          </Text>
+        )}
+      </Row>
     </Touchable>
   );
 }
@@ -58,4 +65,5 @@ export function AdvisoryCard({ advisory }: { advisory: Advisory }) {
 const styles = StyleSheet.create({
   card: { padding: 14, gap: 2, borderRadius: radii.alertCard },
   name: { flex: 1 },
+  details: { rowGap: 0 },
 });

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Country } from '../../../api/generated/types.gen';
 import { Icon } from '../../../components/Icon';
+import { Column } from '../../../components/Layout';
+import { Chevron } from '../../../components/ListRow';
 import { RiskChip } from '../../../components/RiskChip';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -43,10 +45,13 @@ export function CityStrip({ country }: { country: Country }) {
             key={city.id}
             aria-label={`${city.name}. ${describeLevel(city.riskLevel)}`}
             onPress={() => openDestination(city)}
-            style={tileStyle}
+            style={[tileStyle, styles.cityTile]}
           >
-            <Text variant="bodyStrong">{city.name}</Text>
-            <RiskChip level={city.riskLevel} />
+            <Column gap={4} align="flex-start">
+              <Text variant="bodyStrong">{city.name}</Text>
+              <RiskChip level={city.riskLevel} />
+            </Column>
+            <Chevron />
           </Touchable>
         ))}
       </ScrollView>
@@ -68,7 +73,15 @@ export function CityStrip({ country }: { country: Country }) {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  tiles: { paddingHorizontal: spacing.gutter, gap: 8 },
-  tile: { padding: 14, gap: 4, borderRadius: radii.card, alignItems: 'flex-start' },
-  searchTile: { alignItems: 'center', justifyContent: 'center' },
+  tiles: { flexGrow: 1, paddingHorizontal: spacing.gutter, gap: 8 },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 12,
+    gap: 4,
+    borderRadius: radii.card,
+    alignItems: 'center',
+  },
+  cityTile: { paddingRight: 10, flexDirection: 'row', justifyContent: 'space-between' },
+  searchTile: { justifyContent: 'center' },
 });

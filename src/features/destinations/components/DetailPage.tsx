@@ -1,19 +1,40 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import type { City, Country } from '../../../api/generated/types.gen';
 import { Header } from '../../../components/Header';
-import { Row } from '../../../components/Layout';
-import { RiskChip } from '../../../components/RiskChip';
+import { Column, Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StaleDataBanner, type QueryStatus } from '../../../components/states/QueryState';
 import { Text } from '../../../components/Text';
-import { COMPACT_MAX_FONT_SCALE } from '../../../theme';
+import { describeLevel } from '../../../format/levels';
+import { COMPACT_MAX_FONT_SCALE, useTheme } from '../../../theme';
 import type { DestinationReference } from '../destination';
 import { SavePageButton } from './SavePageButton';
 
 /** The scroll offset at which the name in the LevelCard has left the screen. */
 const NAME_HIDDEN_OFFSET = 60;
+
+function CompactTitle({ content }: { content: Country | City }) {
+  const levelColors = useTheme().getLevelColors(content.riskLevel);
+  return (
+    <Column>
+      <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {content.name}
+      </Text>
+      <Row gap={6}>
+        <View style={[styles.levelDot, { backgroundColor: levelColors.solid }]} />
+        <Text
+          variant="metadataStrong"
+          color={levelColors.text}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {describeLevel(content.riskLevel)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
 
 export interface PageQuery extends QueryStatus {
   refetch: () => PromiseLike<unknown>;
@@ -40,19 +61,7 @@ export function DetailPage({
 }: DetailPageProps) {
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const title = (isScrolled || !hasLevelCard) && (
-    <Row>
-      <Text
-        variant="cardTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={styles.name}
-      >
-        {content.name}
-      </Text>
-      <RiskChip level={content.riskLevel} />
-    </Row>
-  );
+  const title = (isScrolled || !hasLevelCard) && <CompactTitle content={content} />;
 
   return (
     <Screen
@@ -78,4 +87,4 @@ export function DetailPage({
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ levelDot: { width: 10, height: 10, borderRadius: 5 } });

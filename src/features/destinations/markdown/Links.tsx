@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   phoneButton: { paddingHorizontal: 14, borderRadius: radii.control },
-  label: { flexShrink: 1, fontSize: 14 },
+  label: { flexShrink: 1, minWidth: 0, fontSize: 14, lineHeight: 19 },
 });

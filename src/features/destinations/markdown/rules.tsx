@@ -10,7 +10,7 @@ import { InlineLink } from './Links';
 import { getPlainText, hasButtonLink, parseLink } from './nodes';
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 8, marginBottom: -2 },
+  heading: { marginTop: 10, marginBottom: -2 },
   strong: { fontFamily: fontFamilies.bold },
   emphasis: { fontFamily: fontFamilies.medium, fontStyle: 'italic' },
 });
@@ -116,8 +116,8 @@ export const markdownRules: RenderRules = {
   ),
   heading1: createHeadingRule('cardTitle'),
   heading2: createHeadingRule('cardTitle'),
-  heading3: createHeadingRule('bodyStrong'),
-  heading4: createHeadingRule('sectionLabel'),
+  heading3: createHeadingRule('sectionLabel'),
+  heading4: createHeadingRule('bodyStrong'),
   heading5: createHeadingRule('metadataStrong'),
   heading6: createHeadingRule('metadataStrong'),
   paragraph: (node, children) => <Column key={node.key}>{children}</Column>,

@@ -13,8 +13,8 @@ import { SectionMarkdown } from '../components/SectionMarkdown';
 import { useGetCityQuery } from '../endpoints';
 import { CITY_SECTIONS } from '../sections';
 
-/** From this level, the security overview starts open, so that its warning is not missed. */
-const MIN_WARNING_LEVEL = 4;
+/** At this level, the security overview starts open, so that its warning is not missed. */
+const EXTREME_LEVEL = 5;
 
 export function CityDetailScreen({ route, navigation }: ScreenProps<'CityDetail'>) {
   const query = useGetCityQuery(route.params.cityId);
@@ -36,7 +36,7 @@ export function CityDetailScreen({ route, navigation }: ScreenProps<'CityDetail'
             key={key}
             title={title}
             leading={<IconTile name={icon} />}
-            isInitiallyOpen={key === 'security' && city.riskLevel >= MIN_WARNING_LEVEL}
+            isInitiallyOpen={key === 'security' && city.riskLevel === EXTREME_LEVEL}
           >
             <SectionMarkdown markdown={city.sections[key]} />
             <ProvenanceLine provenance={city.sectionProvenance[key]} />

@@ -20,10 +20,14 @@ export function AlertMeAction({ trip }: { trip: Trip }) {
   const requestConfirmation = useConfirm();
   const { showError } = useToast();
   const getCountryName = useCountryNames();
-  const { data: profileList, error, isFetching } = useListProfilesQuery();
+  const {
+    data: profileList,
+    error,
+    isFetching,
+  } = useListProfilesQuery(undefined, { refetchOnMountOrArgChange: false });
   const [createProfile] = useCreateProfileMutation();
   const [updateProfile] = useUpdateProfileMutation();
-  const { submitChange, isBusy } = useProfileChange();
+  const { submitChange, isConfirming, isSending } = useProfileChange();
 
   const plan = profileList && planTripAlerts(trip, profileList);
   const includedNames = formatList(plan?.includedCountryCodes.map(getCountryName) ?? []);
@@ -70,7 +74,8 @@ export function AlertMeAction({ trip }: { trip: Trip }) {
     <TripAction
       icon="bell-plus-outline"
       label="Alert me"
-      isBusy={isBusy || isFetching}
+      isDisabled={isConfirming}
+      isBusy={isSending || isFetching}
       onPress={handlePress}
     />
   );

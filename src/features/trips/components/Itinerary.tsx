@@ -80,6 +80,6 @@ export function Itinerary({ segments }: { segments: TripSegment[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.cardGap },
-  segment: { gap: 1 },
+  segment: { gap: 2, paddingBottom: 4 },
   shrinking: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { TripAction } from './TripAction';
 
 export function RemoveAlertsAction({ profiles }: { profiles: Profile[] }) {
   const [deleteProfile] = useDeleteProfileMutation();
-  const { submitChange, isBusy } = useProfileChange();
+  const { submitChange, isConfirming, isSending } = useProfileChange();
 
   function removeProfiles() {
     const names = formatList(profiles.map(({ name }) => `“${name}”`));
@@ -26,7 +26,8 @@ export function RemoveAlertsAction({ profiles }: { profiles: Profile[] }) {
     <TripAction
       icon="bell-off-outline"
       label="Remove trip alerts"
-      isBusy={isBusy}
+      isDisabled={isConfirming}
+      isBusy={isSending}
       onPress={removeProfiles}
     />
   );

@@ -51,6 +51,6 @@ export function TripCard({ trip, now, actions }: TripCardProps) {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: 'hidden' },
   cover: { minHeight: 168, padding: spacing.gutter },
-  title: { maxWidth: '62%' },
+  title: { maxWidth: '58%' },
   actions: { padding: spacing.cardGap },
 });

@@ -63,7 +63,7 @@ describe('Country Detail', () => {
     await pressByRole('tab', 'Etiquette');
 
     expect(await screen.findByText('Sample etiquette text for Kenya.')).toBeOnTheScreen();
-    expect(screen.getByText('Sample content · 1 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Sample content, 1 Jan 2027')).toBeOnTheScreen();
   });
 
   it('returns to the list in one step from any tab', async () => {
@@ -162,8 +162,8 @@ describe('City Detail', () => {
     expect(await screen.findByText('Sample crime text for Nairobi.')).toBeOnTheScreen();
   });
 
-  it('starts with the security overview open for a high-risk city', async () => {
-    await openCity({ riskLevel: 4 });
+  it('starts with the security overview open for a city at level 5', async () => {
+    await openCity({ riskLevel: 5 });
 
     expect(await screen.findByText('Sample security text for Nairobi.')).toBeOnTheScreen();
   });
