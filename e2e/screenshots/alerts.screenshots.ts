@@ -15,7 +15,7 @@ test('alerts and an incident', async ({ launchDemo, phone, captureScreen }) => {
   await phone.getButton(/Protest blocks roads/).click();
   await expect(phone.getText(/Matched your profile/)).toBeVisible();
   await captureScreen('incident');
-  await phone.getText(/First reported/).scrollIntoViewIfNeeded();
+  await phone.getText(/First reported/).evaluate((element) => element.scrollIntoView());
   await captureScreen('incident-updates');
 
   await phone.getButton('Go back').click();

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import demoAccounts from '../../../dev/demo-data/accounts.json';
 import { createRecipientApp, storeTestAlert, waitUntilConnected } from '../../../test/alerts';

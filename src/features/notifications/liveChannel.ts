@@ -7,6 +7,7 @@ import { selectToken } from '../../store/session';
 import type { AppThunk } from '../../store/types';
 
 const RECONNECT_DELAY_MS = 3000;
+const POLL_INTERVAL_MS = 30_000;
 
 export function refetchAlerts() {
   return api.util.invalidateTags(['Alerts', 'Incidents']);
@@ -38,7 +39,13 @@ export function connectLiveChannel(onAlert: (event: AlertEvent) => void): AppThu
       if (v.is(vAlertEvent, event)) onAlert(event);
     });
 
+    // Some hotel and company networks block WebSocket connections.
+    const pollTimer = setInterval(() => {
+      if (!socket.connected) dispatch(refetchAlerts());
+    }, POLL_INTERVAL_MS);
+
     return () => {
+      clearInterval(pollTimer);
       clearTimeout(reconnectTimer);
       socket.off().disconnect();
     };

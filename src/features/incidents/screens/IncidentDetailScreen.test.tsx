@@ -75,3 +75,14 @@ it('replaces cached advice with the text of a newer push offline', async () => {
   expect(await screen.findByText('Leave the area.')).toBeOnTheScreen();
   expect(screen.queryByText('Stay indoors.')).not.toBeOnTheScreen();
 });
+
+it('shows no threat level for a closure that is known only from its push', async () => {
+  const { app, incident } = await openIncident();
+  await setOnline(false);
+  const { push } = storeTestAlert(app, { ...incident, revision: 2 });
+
+  await app.services.notifications.tapPush({ ...push, title: 'Closed: Protest' });
+
+  await screen.findByRole('heading', { name: 'Closed: Protest' });
+  expect(screen.queryByRole('img', { name: 'Level 4, High' })).not.toBeOnTheScreen();
+});

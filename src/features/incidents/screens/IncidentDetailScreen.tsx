@@ -9,6 +9,7 @@ import {
 } from '../../../components/states/QueryState';
 import { Text } from '../../../components/Text';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useIsOnline } from '../../../store/hooks';
 import { useAccount } from '../../account/AccountProvider';
 import { ALERTS_URL } from '../../alerts/endpoints';
 import { useMarkAlertRead } from '../../alerts/useMarkAlertRead';
@@ -19,11 +20,13 @@ import { IncidentSkeleton } from '../components/IncidentSkeleton';
 import { LocationCard } from '../components/LocationCard';
 import { UpdatesCard } from '../components/UpdatesCard';
 import { getIncidentUrl } from '../endpoints';
+import { isClosurePush } from '../status';
 import { useLatestIncident } from '../useLatestIncident';
 
 export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
   const { incidentId, push } = route.params;
   const { entitlements } = useAccount();
+  const isOnline = useIsOnline();
   const { query, incident, isAlertCopy } = useLatestIncident(incidentId);
   const fetchTime = useFetchTime(isAlertCopy ? ALERTS_URL : getIncidentUrl(incidentId));
   const isPushNewer = push !== undefined && push.revision > (incident?.revision ?? 0);
@@ -34,7 +37,10 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
       return (
         <>
           <StaleDataBanner query={query} updatedAt={undefined} />
-          <IncidentHeading title={push.title} threatLevel={push.threatLevel} />
+          <IncidentHeading
+            title={push.title}
+            threatLevel={isClosurePush(push) ? undefined : push.threatLevel}
+          />
           <Card title="Latest alert">
             <Text selectable>{push.body}</Text>
           </Card>
@@ -45,7 +51,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
     return (
       <>
         <StaleDataBanner query={query} updatedAt={fetchTime} />
-        <IncidentOverview incident={incident} isDistanceCurrent={!query.error} />
+        <IncidentOverview incident={incident} isDistanceCurrent={isOnline && !query.error} />
       </>
     );
   }
