@@ -66,6 +66,14 @@ describe('GET /auth/reset', () => {
     },
   );
 
+  it('ignores the parameters that a mail service adds to the link', async () => {
+    const { token } = await createUserWithToken();
+
+    const page = await getPage(token).query({ utm_source: 'mail' });
+
+    expect(page.status).toBe(200);
+  });
+
   it('escapes the e-mail address', async () => {
     const { token } = await createUserWithToken({ email: '"><b>@example.com' });
 
