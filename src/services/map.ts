@@ -26,6 +26,8 @@ export interface MapSurfaceProps {
   cameraRegion: MapRegion;
   markers: MapMarker[];
   circle?: { center: Coordinates; radiusKm: number };
+  /** Shows the location dot, which a phone then keeps current itself. Pass it only with permission. */
+  userPosition?: Coordinates;
   /** The edges that other views cover. Regions and the provider's legal label stay inside them. */
   padding?: { top: number; bottom: number };
   onPress?: (point: Coordinates) => void;

@@ -10,16 +10,16 @@ export function FakeMapSurface({
   label,
   cameraRegion,
   markers,
-  circle,
+  userPosition,
   onPress,
   onRegionChange,
 }: MapSurfaceProps) {
   useEffect(() => onRegionChange?.(cameraRegion), [cameraRegion, onRegionChange]);
 
   return (
-    <View testID="map-surface">
+    <View>
       <Pressable aria-label={label} onPress={() => onPress?.(FAKE_MAP_PRESS_POINT)} />
-      {circle && <View accessible role="img" aria-label={`Circle of ${circle.radiusKm} km`} />}
+      {userPosition && <View accessible role="img" aria-label="Your location" />}
       {markers.map((marker) => (
         <Pressable
           key={marker.key}

@@ -1,10 +1,12 @@
 import { geoCircle } from 'd3-geo';
 import { useEffect, useMemo, useRef, useState, type MouseEvent, type PointerEvent } from 'react';
 import { View } from 'react-native';
+import { PositionDot } from '../../../src/features/map/components/Pins';
 import type { MapMarker, MapRegion, MapSurfaceProps } from '../../../src/services/map';
 import { useTheme } from '../../../src/theme';
 import { useMapColors } from '../../../src/theme/mapColors';
 import {
+  buildGridPath,
   buildPath,
   fitCamera,
   getVisibleRegion,
@@ -19,7 +21,7 @@ const KM_PER_DEGREE = 111.2;
 const MIN_SCALE = 0.4;
 const MAX_TAP_DISTANCE = 5;
 
-function Marker({ marker, camera }: { marker: MapMarker; camera: Camera }) {
+function Marker({ marker, camera }: { marker: Omit<MapMarker, 'key'>; camera: Camera }) {
   const { x, y } = projectPoint(marker.point);
   return (
     <div
@@ -45,6 +47,7 @@ function OutlineMap({
   cameraRegion,
   markers,
   circle,
+  userPosition,
   padding = { top: 0, bottom: 0 },
   onPress,
   onRegionChange,
@@ -87,6 +90,11 @@ function OutlineMap({
     onPress?.(unprojectOffset(camera, clientX - left - center.left, clientY - top - center.top));
   }
 
+  const userDot = (
+    <View style={{ padding: 20, borderRadius: 40, backgroundColor: circleFill }}>
+      <PositionDot />
+    </View>
+  );
   const circleShape =
     circle &&
     geoCircle()
@@ -112,6 +120,12 @@ function OutlineMap({
           {listNearbyOutlines(camera, size).map(({ id, path }) => (
             <path key={id} d={path} fill={land} stroke={border} strokeWidth={0.8 / scale} />
           ))}
+          <path
+            d={buildGridPath(camera, size)}
+            stroke={border}
+            strokeOpacity={0.3}
+            strokeWidth={1 / scale}
+          />
           {circleShape && (
             <path
               d={buildPath(circleShape) ?? ''}
@@ -123,6 +137,12 @@ function OutlineMap({
         </g>
       </svg>
       <div style={{ position: 'absolute', ...center }}>
+        {userPosition && (
+          <Marker
+            marker={{ point: userPosition, label: 'Your location', content: userDot }}
+            camera={camera}
+          />
+        )}
         {markers.map((marker) => (
           <Marker key={marker.key} marker={marker} camera={camera} />
         ))}

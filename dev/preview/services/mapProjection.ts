@@ -70,3 +70,15 @@ export function getVisibleRegion(camera: Camera, { width, height }: Size): MapRe
     longitudeDelta: width / camera.scale / UNITS_PER_DEGREE,
   };
 }
+
+/** Lines about 64 pixels apart, which show movement where no border is in view. */
+export function buildGridPath({ x, y, scale }: Camera, { width, height }: Size): string {
+  const step = 64 / 2 ** Math.round(Math.log2(scale));
+  const extent = Math.ceil(Math.max(width, height) / scale / step) * step;
+  let path = '';
+  for (let offset = -extent; offset <= extent; offset += step) {
+    path += `M${x - (x % step) + offset},${y - extent}v${2 * extent}`;
+    path += `M${x - extent},${y - (y % step) + offset}h${2 * extent}`;
+  }
+  return path;
+}

@@ -1,15 +1,12 @@
-import type { Coordinates, IncidentSummary } from '../../api/generated/types.gen';
+import type { IncidentSummary } from '../../api/generated/types.gen';
 import { describeLevel } from '../../format/levels';
 import { formatCount } from '../../format/text';
 import type { MapMarker } from '../../services/map';
 import type { IncidentCluster } from './clustering';
-import { ClusterPin, IncidentPin, PositionDot } from './components/Pins';
+import { ClusterPin, IncidentPin } from './components/Pins';
 
-/** Markers stack by level from 0 for closed incidents, with the position dot under them all. */
-const POSITION_Z_INDEX = -1;
+/** Above the other markers, which stack by level from 0 for closed incidents. */
 const HIGHLIGHT_Z_INDEX = 6;
-/** Wider than a cluster, so that the position shows around one that covers it. */
-const POSITION_HALO_DIAMETER = 76;
 
 export function createIncidentMarker(
   { id, title, lat, lon, threatLevel, status }: IncidentSummary,
@@ -44,15 +41,5 @@ export function createClusterMarker(
     ),
     zIndex: maxActiveLevel,
     onPress,
-  };
-}
-
-export function createPositionMarker(point: Coordinates): MapMarker {
-  return {
-    key: 'position',
-    point,
-    label: 'Your location',
-    content: <PositionDot haloDiameter={POSITION_HALO_DIAMETER} />,
-    zIndex: POSITION_Z_INDEX,
   };
 }

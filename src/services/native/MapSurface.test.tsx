@@ -165,6 +165,15 @@ describe('content', () => {
     });
   });
 
+  it.each([
+    [POINT, true],
+    [undefined, false],
+  ])('maps userPosition %j to showsUserLocation %s', (userPosition, expected) => {
+    renderReadyMap({ userPosition });
+
+    expect(getNativeProps().showsUserLocation).toBe(expected);
+  });
+
   it('restyles the map for the dark scheme', () => {
     const styleProp = isAndroid ? 'customMapStyleString' : 'userInterfaceStyle';
     renderReadyMap();

@@ -58,6 +58,7 @@ function NativeMap({
   cameraRegion,
   markers,
   circle,
+  userPosition,
   padding,
   onPress,
   onRegionChange,
@@ -91,6 +92,9 @@ function NativeMap({
       // Android reads userInterfaceStyle only once, so its colours come from customMapStyle alone.
       userInterfaceStyle={Platform.OS === 'android' ? 'light' : colorScheme}
       customMapStyle={createAndroidMapStyle(mapColors)}
+      showsUserLocation={userPosition !== undefined}
+      userLocationPriority="balanced"
+      showsMyLocationButton={false}
       showsPointsOfInterests={false}
       rotateEnabled={false}
       pitchEnabled={false}

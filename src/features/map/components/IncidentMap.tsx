@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Coordinates, IncidentSummary } from '../../../api/generated/types.gen';
+import type { IncidentSummary } from '../../../api/generated/types.gen';
 import { useServices } from '../../../services/DeviceServices';
 import type { MapRegion, MapSurfaceProps } from '../../../services/map';
 import {
@@ -10,16 +10,15 @@ import {
   queryClusters,
   type IncidentCluster,
 } from '../clustering';
-import { createClusterMarker, createIncidentMarker, createPositionMarker } from '../markers';
+import { createClusterMarker, createIncidentMarker } from '../markers';
 
 interface IncidentMapProps extends Pick<
   MapSurfaceProps,
-  'cameraRegion' | 'padding' | 'onRegionChange'
+  'cameraRegion' | 'userPosition' | 'padding' | 'onRegionChange'
 > {
   incidents: IncidentSummary[];
   /** Highlighted, and never part of a cluster. */
   focusedIncident: IncidentSummary | undefined;
-  position: Coordinates | undefined;
   visibleRegion: MapRegion;
   onOpenIncident: (incidentId: string) => void;
   onMoveCamera: (region: MapRegion) => void;
@@ -30,7 +29,6 @@ interface IncidentMapProps extends Pick<
 export function IncidentMap({
   incidents,
   focusedIncident,
-  position,
   visibleRegion,
   onOpenIncident,
   onMoveCamera,
@@ -50,7 +48,6 @@ export function IncidentMap({
 
   const pinnedIncidents = focusedIncident ? [focusedIncident, ...singleIncidents] : singleIncidents;
   const markers = [
-    ...(position ? [createPositionMarker(position)] : []),
     ...clusters.map((cluster) => createClusterMarker(cluster, () => expandCluster(cluster))),
     ...pinnedIncidents.map((incident) =>
       createIncidentMarker(incident, {

@@ -82,12 +82,12 @@ export function ClusterPin({
   );
 }
 
-/** The user's position, or the centre of a profile's circle. */
-export function PositionDot({ haloDiameter = 36 }: { haloDiameter?: number }) {
+/** The centre of a profile's circle, and the legend's likeness of the platform's location dot. */
+export function PositionDot() {
   const { colors } = useTheme();
   const { markerOutline, circleFill } = useMapColors();
   return (
-    <View style={[createCircleStyle(haloDiameter), { backgroundColor: circleFill }]}>
+    <View style={[styles.dotHalo, { backgroundColor: circleFill }]}>
       <View style={[styles.dot, { backgroundColor: colors.brand, borderColor: markerOutline }]} />
     </View>
   );
@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
   clusterFrame: createCircleStyle(56),
   cluster: { ...createCircleStyle(46, 5), ...markerShadow },
   badge: { ...createCircleStyle(19, 1.5), position: 'absolute', top: 0, right: 0 },
+  dotHalo: createCircleStyle(36),
   dot: createCircleStyle(18, 3),
 });

@@ -82,7 +82,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map' | 'IncidentOn
         <IncidentMap
           incidents={incidents}
           focusedIncident={focusedIncident}
-          position={position}
+          userPosition={position}
           cameraRegion={cameraRegion}
           visibleRegion={visibleRegion ?? cameraRegion}
           padding={padding}
