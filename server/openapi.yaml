@@ -763,7 +763,7 @@ components:
       additionalProperties: false
       required: [email]
       properties:
-        email: { type: string, minLength: 1, maxLength: 320 }
+        email: { type: string, pattern: '^[^\x00]+$', maxLength: 320 }
     PasswordReset:
       type: object
       additionalProperties: false

@@ -16,7 +16,7 @@ import { createProvenance, extractDate } from '../provenance.js';
 import type { CityInput, CountryContext } from '../types.js';
 import type { Section } from './section.js';
 
-// The UK lists no number for a mission, only this one in London.
+// For most of its missions, the UK lists only this number in London.
 const UK_HELPLINE = '+442070085000';
 // An imported phone value with no valid number in it stays as the publisher wrote it.
 const E164_NUMBER = /^\+\d+$/;
@@ -70,12 +70,12 @@ function formatMission(mission: Mission, distanceKm?: number): string {
   return joinBlocks(
     formatBold(formatMissionName(mission)),
     formatList([
+      escapeMarkdown(address),
       Boolean(distanceKm) && `About ${distanceKm} km away`,
-      formatField('Phone', phoneLinks.join(' or ')),
+      ...phoneLinks,
       mission.government === 'uk' &&
         formatField('24-hour line in London', formatPhoneLink(UK_HELPLINE)),
-      formatField('Address', escapeMarkdown(address)),
-      formatField('E-mail', email && formatLink(email, `mailto:${email}`)),
+      email && formatLink(email, `mailto:${email}`),
       url && formatLink(phones.length > 0 ? 'Website' : 'Contact page', url),
     ]),
   );
