@@ -44,6 +44,7 @@ test('dials assistance offline after a restart', async ({ page, phone, server })
   await expect(phone.getButton('Assistance')).toBeVisible();
   await phone.setAirplaneMode(true);
   await page.reload();
+  await expect(phone.getButton('Offline, alerts paused')).toBeVisible();
 
   await phone.getButton('Assistance').click();
 

@@ -20,6 +20,6 @@ export function GlobeBackdrop({ placement }: { placement: 'bottom' | 'right' }) 
 
 const styles = StyleSheet.create({
   gradient: { overflow: 'hidden', pointerEvents: 'none' },
-  bottom: { position: 'absolute', top: '38%', right: -130, width: 550, height: 550 },
+  bottom: { position: 'absolute', top: '38%', right: -100, width: 550, height: 550 },
   right: { position: 'absolute', top: -88, right: -90, width: 310, height: 310 },
 });

@@ -5,8 +5,8 @@ import { Touchable } from '../../components/Touchable';
 import { COMPACT_MAX_FONT_SCALE, useTheme } from '../../theme';
 import { CONTACT_ADMINISTRATOR_MESSAGE, useAssistance } from './useAssistance';
 
-const MAX_DIAMETER = 158;
-const WINDOW_WIDTH_FRACTION = 0.41;
+const MAX_DIAMETER = 154;
+const WINDOW_WIDTH_FRACTION = 0.43;
 
 /** Home's one-tap call. */
 export function RoundAssistanceButton() {

@@ -27,7 +27,7 @@ export function SignInLayout({ children }: { children: ReactNode }) {
       {isFocused && <StatusBar style="light" />}
       <View
         onLayout={({ nativeEvent }) =>
-          setIsCompact(nativeEvent.layout.height < MIN_FULL_LAYOUT_HEIGHT)
+          setIsCompact(nativeEvent.layout.height - insets.top < MIN_FULL_LAYOUT_HEIGHT)
         }
         style={styles.fill}
       >

@@ -4,6 +4,7 @@ import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radii, useTheme, type Tone } from '../../../theme';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 const MIN_TILE_WIDTH = 136;
 
@@ -26,6 +27,7 @@ export interface ActionTileProps {
 export function ActionTile({ icon, tone, title, subtitle, isStacked, onPress }: ActionTileProps) {
   const { colors } = useTheme();
   const widthStyle = useTileWidthStyle();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable
       aria-label={`${title}. ${subtitle}`}
@@ -36,7 +38,7 @@ export function ActionTile({ icon, tone, title, subtitle, isStacked, onPress }: 
         { backgroundColor: colors.surface },
       ]}
     >
-      <IconTile name={icon} tone={tone} />
+      {(isStacked || !isNarrowWindow) && <IconTile name={icon} tone={tone} />}
       <Column style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="metadata">{subtitle}</Text>

@@ -26,11 +26,13 @@ export function CountryRiskCard({ country }: { country: CountrySummary }) {
       onPress={() => navigation.navigate('CountryDetail', { countryCode: code })}
     >
       <Card isHero style={styles.card}>
-        <Row gap={10}>
-          <Flag countryCode={code} />
-          <Text variant="cardTitle" style={styles.name}>
-            {name}
-          </Text>
+        <Row justify="space-between" wrap>
+          <Row gap={10} style={styles.name}>
+            <Flag countryCode={code} />
+            <Text variant="cardTitle" style={styles.name}>
+              {name}
+            </Text>
+          </Row>
           <RiskChip level={riskLevel} />
         </Row>
         <Row align="flex-end">
@@ -73,6 +75,6 @@ export function CountryRiskSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: 4 },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
   details: { paddingBottom: 6 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
@@ -10,13 +10,11 @@ import { COMPACT_MAX_FONT_SCALE } from '../../../theme';
 import { useAccount } from '../../account/AccountProvider';
 import { useUnreadCount } from '../../alerts/useUnreadCount';
 import { getGreeting } from '../greeting';
-
-/** A narrower window leaves too little room between the buttons for a full name in the larger type. */
-const MIN_LARGE_TITLE_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 function Greeting() {
   const { name } = useAccount().user;
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const greeting = getGreeting(useCurrentTime(), useTimeZone());
 
   return (
@@ -27,7 +25,8 @@ function Greeting() {
         </Text>
       )}
       <Text
-        variant={width < MIN_LARGE_TITLE_WINDOW_WIDTH ? 'cardTitle' : 'sheetTitle'}
+        variant="sheetTitle"
+        style={isNarrowWindow && styles.narrowName}
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
@@ -63,3 +62,5 @@ export function HomeHeader() {
     />
   );
 }
+
+const styles = StyleSheet.create({ narrowName: { fontSize: 16, lineHeight: 22 } });

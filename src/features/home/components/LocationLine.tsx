@@ -16,7 +16,7 @@ export function LocationLine({ countryName }: { countryName: string | undefined 
     <Row justify="space-between" style={styles.line}>
       <Row gap={2} style={styles.location}>
         <Icon name="map-marker" size={16} color={iconColor} />
-        <Text variant="metadata" style={styles.label}>
+        <Text variant="metadata" numberOfLines={2} style={styles.label}>
           {describeLocation(location, countryName)}
         </Text>
       </Row>

@@ -36,10 +36,20 @@ function NearbyIncidentCard({ incident, isStale }: { incident: NearbyIncident; i
 
 function NearbyIncidentCards({ query }: NearbyIncidentsProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { isUnavailable } = useLocation();
+  const { storedLocation, isUnavailable } = useLocation();
   const isOnline = useIsOnline();
   const incidents = query.data?.items;
 
+  if (!storedLocation) {
+    return (
+      <MessageCard
+        icon="map-search-outline"
+        tone="neutral"
+        title="Nearby incidents need a location"
+        message="Until then, the map shows what is happening worldwide."
+      />
+    );
+  }
   if (!incidents) {
     if (!query.error) return <CardListSkeleton cardCount={2} />;
     return <QueryErrorCard title="Couldn't load nearby incidents" query={query} />;

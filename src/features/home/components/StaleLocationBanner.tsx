@@ -15,7 +15,7 @@ export function StaleLocationBanner() {
     <Banner
       tone="caution"
       icon="crosshairs-question"
-      message={`Location unavailable — last found ${formatLocalTime(storedLocation.capturedAt, timeZone)}`}
+      message={`Location unavailable\nLast found ${formatLocalTime(storedLocation.capturedAt, timeZone)}`}
       action={{ label: 'Retry', onPress: retryPosition }}
     />
   );

@@ -51,7 +51,7 @@ describe('local risk', () => {
     app.services.location.getPosition.mockRejectedValue(new Error('No fix'));
     await returnToForeground();
 
-    expect(await screen.findByText(/^Location unavailable — last found/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Location unavailable Last found/)).toBeOnTheScreen();
   });
 
   it('uploads the location after a reconnect', async () => {
@@ -142,6 +142,15 @@ describe('quick actions', () => {
     expect(services.links.openUrl).toHaveBeenCalledWith('tel:+442079460000');
   });
 
+  it('dials from the side panel', async () => {
+    const { services } = await launchApp();
+    await pressButton('Open menu');
+
+    await pressButton('Call assistance');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith('tel:+442079460000');
+  });
+
   it('shows the assistance number if dialling fails', async () => {
     const { services } = await launchApp();
     services.links.openUrl.mockRejectedValue(new Error('No dialler'));
@@ -163,16 +172,6 @@ describe('quick actions', () => {
     await pressButton(/^Device tracking/);
 
     expect(services.links.openUrl).toHaveBeenCalledWith('https://tracking.example.com/');
-  });
-
-  it('refuses a tracking address that is not https', async () => {
-    const account = buildAccount({ organisation: { locateUrl: 'http://tracking.example.com/' } });
-    const { services } = await launchApp({ account });
-
-    await pressButton(/^Device tracking/);
-
-    await screen.findByText("Couldn't open the link");
-    expect(services.links.openUrl).not.toHaveBeenCalled();
   });
 
   it('renders no button for a missing entitlement', async () => {

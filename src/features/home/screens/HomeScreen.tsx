@@ -1,7 +1,7 @@
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StaleDataBanner, useFetchTime } from '../../../components/states/QueryState';
-import { useListCountriesQuery } from '../../destinations/endpoints';
+import { COUNTRY_LIST_URL, useListCountriesQuery } from '../../destinations/endpoints';
 import { useListNearbyIncidentsQuery } from '../../incidents/endpoints';
 import { useLocation } from '../../location/useLocation';
 import { NextTripCard } from '../../trips/components/NextTripCard';
@@ -24,7 +24,7 @@ export function HomeScreen() {
 
   // One banner speaks for the screen. Incidents age faster than risk levels, so they come first.
   const bannerQuery = nearbyQuery.currentData ? nearbyQuery : countriesQuery;
-  const fetchTime = useFetchTime(nearbyQuery.currentData ? '/incidents/nearby' : '/countries');
+  const fetchTime = useFetchTime(nearbyQuery.currentData ? '/incidents/nearby' : COUNTRY_LIST_URL);
 
   return (
     <Screen header={<HomeHeader />}>
@@ -35,7 +35,7 @@ export function HomeScreen() {
         <LocalRisk country={country} countriesQuery={countriesQuery} />
         <QuickActions />
         <NextTripCard />
-        {storedLocation && <NearbyIncidents query={nearbyQuery} />}
+        <NearbyIncidents query={nearbyQuery} />
       </ScrollContent>
     </Screen>
   );
