@@ -10,6 +10,8 @@ import type { IncidentDetails } from '../useLatestIncident';
 import { ClosureNotice } from './ClosureNotice';
 import { IncidentHeading } from './IncidentHeading';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function AdviceCard({ incident }: { incident: IncidentDetails }) {
   const { colors, getLevelColors } = useTheme();
   const { fill, text } = getLevelColors(incident.threatLevel);
@@ -41,6 +43,7 @@ export function IncidentOverview({ incident, isDistanceCurrent }: IncidentOvervi
   const timeZone = useTimeZone();
   const { alert, distanceKm } = incident;
   const isClosed = incident.status === 'closed';
+  const timeText = formatLocalTime(incident.occurredAt, timeZone).replaceAll(' ', NO_BREAK_SPACE);
   const relevanceText = [
     isDistanceCurrent && distanceKm !== null && `${formatDistance(distanceKm)} from you`,
     alert?.profileName && `Matched your profile “${alert.profileName}”`,
@@ -58,7 +61,7 @@ export function IncidentOverview({ incident, isDistanceCurrent }: IncidentOvervi
       >
         <Column gap={2}>
           <Text variant="metadata">
-            {incident.locationLabel} · {formatLocalTime(incident.occurredAt, timeZone)}
+            {incident.locationLabel} · {timeText}
           </Text>
           {relevanceText !== '' && <Text variant="metadata">{relevanceText}</Text>}
         </Column>

@@ -1,13 +1,17 @@
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
+import { useWindowDimensions } from 'react-native';
 import { IconTile, type IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
 import { formatRecentTime } from '../../../format/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services/DeviceServices';
 import { useTimeZone } from '../../../store/hooks';
+import { useTheme } from '../../../theme';
 import { useLocation } from '../../location/useLocation';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
+
+/** Below this width, at 100% text size, a chevron replaces the action's label. */
+const MIN_LABELLED_WIDTH = 360;
 
 interface PermissionRowProps {
   title: string;
@@ -26,21 +30,21 @@ function PermissionRow({
   onRequest,
 }: PermissionRowProps) {
   const { links } = useServices();
-  const label = onRequest ? 'Allow' : 'Open settings';
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const actionLabel = (
+    <Text variant="metadataStrong" color={colors.primary}>
+      {onRequest ? 'Allow' : 'Open settings'}
+    </Text>
+  );
+
   return (
     <ListRow
       title={title}
       subtitle={isGranted ? grantedText : 'Not allowed'}
       leading={<IconTile name={icon} tone={isGranted ? 'success' : 'warning'} />}
-      trailing={
-        <Button
-          label={label}
-          accessibilityLabel={`${title}: ${label}`}
-          variant="link"
-          onPress={onRequest ?? links.openSystemSettings}
-          style={styles.action}
-        />
-      }
+      trailing={width / fontScale >= MIN_LABELLED_WIDTH ? actionLabel : undefined}
+      onPress={onRequest ?? links.openSystemSettings}
     />
   );
 }
@@ -75,5 +79,3 @@ export function LocationPermissionRow() {
     />
   );
 }
-
-const styles = StyleSheet.create({ action: { maxWidth: '40%' } });

@@ -1,8 +1,9 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { describeError } from '../../../api/errors';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/ToastProvider';
+import { useTheme } from '../../../theme';
 import { useSendTestPushMutation } from '../../notifications/endpoints';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 
@@ -13,6 +14,7 @@ const MESSAGE_BY_CODE = {
 };
 
 export function TestAlertRow() {
+  const { colors } = useTheme();
   const { showSuccess, showError } = useToast();
   const { isGranted } = useNotificationPermission();
   const [sendTestPush, { isLoading }] = useSendTestPushMutation();
@@ -33,7 +35,9 @@ export function TestAlertRow() {
     <ListRow
       title="Send a test alert"
       leading={<IconTile name="send-check-outline" />}
-      trailing={isLoading ? <ActivityIndicator aria-label="Sending" size={20} /> : undefined}
+      trailing={
+        isLoading ? <ActivityIndicator aria-label="Sending" color={colors.primary} /> : undefined
+      }
       onPress={handlePress}
     />
   );

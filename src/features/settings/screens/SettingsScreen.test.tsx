@@ -64,7 +64,7 @@ it('warns on return to the app when notifications were denied', async () => {
 it('links a permission to the system settings', async () => {
   const { services } = await openSettings();
 
-  await pressButton('Notifications: Open settings');
+  await pressButton('Notifications');
 
   expect(services.links.openSystemSettings).toHaveBeenCalled();
 });
