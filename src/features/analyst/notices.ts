@@ -20,19 +20,21 @@ export const CHANGED_PAGE_NOTICE: Notice = {
   message: MERGE_MESSAGE,
 };
 
+export const EARLIER_PUBLICATION_NOTICE: Notice = {
+  title: 'Your earlier version was published',
+  message: 'The edits you made since are still here. Publish them as an update.',
+};
+
 export function describeEarlierAttempt(incident: Incident): Notice {
   return isPublished(incident)
-    ? {
-        title: 'Your earlier version was published',
-        message: 'The edits you made since are still here. Send them as an update.',
-      }
+    ? EARLIER_PUBLICATION_NOTICE
     : { title: 'Your earlier version was saved as a draft', message: MERGE_MESSAGE };
 }
 
 export function describeNewRevision(base: Incident, current: Incident): Notice {
   const notes = current.revisions
     .filter(({ revision, updateNote }) => revision > base.revision && updateNote)
-    .map(({ updateNote }) => `Their note: “${updateNote}”`);
+    .map(({ updateNote }) => `Update note: “${updateNote}”`);
   return {
     title:
       isPublished(current) && !isPublished(base)

@@ -16,7 +16,7 @@ import {
 } from './contentValues';
 import { useLazyGetCurrentDestinationQuery, useUpdateContentMutation } from './endpoints';
 import { listChangedKeys, type Conflict } from './merge';
-import { CHANGED_PAGE_NOTICE, type Notice } from './notices';
+import { CHANGED_PAGE_NOTICE, EARLIER_PUBLICATION_NOTICE, type Notice } from './notices';
 
 /** The state of the content form. Later values of `initialDestination` are ignored. */
 export function useContentEditor(initialDestination: Country | City) {
@@ -37,10 +37,13 @@ export function useContentEditor(initialDestination: Country | City) {
     onSubmit: ({ value }): Promise<void> => saveValues(value).catch(setError),
   });
 
-  const base = getContentValues(destination);
+  const target = isCity(destination)
+    ? { cityId: destination.id }
+    : { countryCode: destination.code };
+  const baseValues = getContentValues(destination);
   const hasChanges = useSelector(
     form.store,
-    ({ values }) => listChangedKeys(base, values).length > 0,
+    ({ values }) => listChangedKeys(baseValues, values).length > 0,
   );
   const closeAfterSave = useDiscardPrompt(hasChanges);
 
@@ -48,7 +51,8 @@ export function useContentEditor(initialDestination: Country | City) {
     form.reset(values, { keepDefaultValues: true });
   }
 
-  function rebaseForm(currentDestination: Country | City): void {
+  async function rebaseForm(base: ContentValues, notice: Notice): Promise<void> {
+    const currentDestination = await fetchDestination(target).unwrap();
     const versions = {
       base,
       local: form.state.values,
@@ -56,22 +60,22 @@ export function useContentEditor(initialDestination: Country | City) {
     };
     replaceValues(mergeContentChanges(versions));
     setDestination(currentDestination);
-    setConflict({ ...versions, ...CHANGED_PAGE_NOTICE });
+    setConflict({ ...versions, ...notice });
   }
 
   async function saveValues(values: ContentValues): Promise<void> {
     Keyboard.dismiss();
     setError(undefined);
-    const target = isCity(destination)
-      ? { cityId: destination.id }
-      : { countryCode: destination.code };
     const result = await updateContent({ ...target, ...buildContentPatch(destination, values) });
-    if (result.data) {
-      showSuccess('Changes published', destination.name);
-      return closeAfterSave();
+    if (getErrorCode(result.error) === 'stale_revision') {
+      return rebaseForm(baseValues, CHANGED_PAGE_NOTICE);
     }
-    if (getErrorCode(result.error) !== 'stale_revision') throw result.error;
-    rebaseForm(await fetchDestination(target).unwrap());
+    if (result.error) throw result.error;
+
+    const isEditedSinceSubmit = listChangedKeys(values, form.state.values).length > 0;
+    if (isEditedSinceSubmit) return rebaseForm(values, EARLIER_PUBLICATION_NOTICE);
+    showSuccess('Changes published', destination.name);
+    closeAfterSave();
   }
 
   return { form, destination, conflict, error, hasChanges, replaceValues };

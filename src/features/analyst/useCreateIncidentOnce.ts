@@ -7,8 +7,8 @@ import { buildNewIncident, type IncidentValues } from './incidentValues';
 
 interface Creation {
   incident: Incident;
-  /** Set if an earlier attempt created the incident, with these values instead of the current ones. */
-  earlierValues?: IncidentValues;
+  /** The values that created the incident, which may be those of an earlier call. */
+  savedValues: IncidentValues;
 }
 
 /** Returns a function that creates at most one incident, however often it is called and with whatever values. */
@@ -27,7 +27,7 @@ export function useCreateIncidentOnce(): (values: IncidentValues) => Promise<Cre
     let lastError: unknown;
     for (const attempt of [values, ...attempts.current]) {
       const { data: incident, error } = await sendAttempt(attempt);
-      if (incident) return { incident, earlierValues: attempt === values ? undefined : attempt };
+      if (incident) return { incident, savedValues: attempt };
       lastError = error;
       if (getErrorCode(error) !== 'idempotency_key_reused') break;
     }

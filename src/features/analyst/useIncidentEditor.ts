@@ -85,7 +85,13 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
     setReview(undefined);
   }
 
-  function finishEditing({ status, title }: Incident): void {
+  /** Closes the form, unless it was edited after `savedValues` were sent. */
+  function finishSave(incident: Incident, savedValues: IncidentValues): void {
+    if (listChangedKeys(savedValues, form.state.values).length > 0) {
+      return rebaseForm(savedValues, incident, describeEarlierAttempt(incident));
+    }
+
+    const { status, title } = incident;
     if (status === 'draft') {
       showSuccess('Draft saved', title);
     } else {
@@ -97,9 +103,8 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
   }
 
   async function saveNewIncident(values: IncidentValues) {
-    const { incident, earlierValues } = await createIncidentOnce(values);
-    if (earlierValues) rebaseForm(earlierValues, incident, describeEarlierAttempt(incident));
-    else finishEditing(incident);
+    const { incident, savedValues } = await createIncidentOnce(values);
+    finishSave(incident, savedValues);
   }
 
   async function saveRevision(incident: Incident, values: IncidentValues) {
@@ -107,7 +112,7 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
       id: incident.id,
       ...buildIncidentPatch(incident, values),
     });
-    if (result.data) return finishEditing(result.data);
+    if (result.data) return finishSave(result.data, values);
 
     const errorCode = getErrorCode(result.error);
     if (errorCode === 'not_found') return rebaseForm(baseValues, undefined, DELETED_DRAFT_NOTICE);
@@ -134,7 +139,7 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
       if (form.state.isSubmitting) return;
       Keyboard.dismiss();
       setError(undefined);
-      form.setFieldValue('action', action, { dontValidate: true });
+      form.setFieldValue('action', action);
       await form.handleSubmit();
     },
 

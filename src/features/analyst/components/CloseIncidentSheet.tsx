@@ -98,7 +98,7 @@ export function CloseIncidentSheet({ incident, onDismiss }: CloseIncidentSheetPr
         value={closureReason}
         onChange={setClosureReason}
       />
-      <Text variant="metadata">{`${explanation} It can't be reopened.`}</Text>
+      <Text variant="metadata">{`${explanation} Closing is final.`}</Text>
       <Field label="Closing note" hint="Optional. Travellers see it in the incident's timeline.">
         <Input
           label="Closing note"

@@ -45,16 +45,21 @@ export function DeliveryStats({ incidentId }: { incidentId: string }) {
 
   return (
     <>
-      <Row gap={4} wrap>
-        <Stat label="Alerted" value={report?.alertedCount} />
-        <Stat label="Pushed" value={report?.pushedCount} />
-        <Stat
-          label="Failed"
-          value={report?.failedCount}
-          color={report?.failedCount ? colors.error : undefined}
-        />
-        <Stat label="Read" value={report?.readCount} />
-        <Stat label="Last push" value={report?.lastPushDelayMs} formatValue={formatPushDelay} />
+      {/* Two groups, so that a narrow card never wraps a single figure. */}
+      <Row gap={12} wrap>
+        <Row gap={12} wrap style={styles.firstGroup}>
+          <Stat label="Alerted" value={report?.alertedCount} />
+          <Stat label="Pushed" value={report?.pushedCount} />
+          <Stat
+            label="Failed"
+            value={report?.failedCount}
+            color={report?.failedCount ? colors.error : undefined}
+          />
+        </Row>
+        <Row gap={12} wrap style={styles.secondGroup}>
+          <Stat label="Read" value={report?.readCount} />
+          <Stat label="Last push" value={report?.lastPushDelayMs} formatValue={formatPushDelay} />
+        </Row>
       </Row>
       {query.error && (
         <Banner
@@ -68,4 +73,8 @@ export function DeliveryStats({ incidentId }: { incidentId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1 },
+  firstGroup: { flexGrow: 3, flexShrink: 1 },
+  secondGroup: { flexGrow: 2, flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { AnalystIncident } from '../../../api/generated/types.gen';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
