@@ -4,7 +4,7 @@ import { useAccount } from '../account/AccountProvider';
 import { useListTripsQuery } from './endpoints';
 import { partitionTrips } from './trips';
 
-/** Without the tracking entitlement, both lists are empty and `query` must not be refetched. */
+/** Without the tracking entitlement, both lists are empty and `query` stays uninitialised. */
 export function useTrips() {
   const isEntitled = useAccount().entitlements.tracking;
   const query = useListTripsQuery(undefined, { skip: !isEntitled });

@@ -9,7 +9,7 @@ import type { City, Country } from '../../../api/generated/types.gen';
 
 const SEARCH_LABEL = 'Search countries and cities';
 
-async function openCountry(overrides: Partial<Country> = {}) {
+async function openCountry(overrides: Partial<Country> & { cities?: City[] } = {}) {
   const app = await launchApp({ countries: [buildCountry(overrides)], cities: overrides.cities });
   await openMenuItem('Destinations');
   await pressButton(/^Kenya\./);
