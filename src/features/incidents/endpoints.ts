@@ -7,6 +7,7 @@ import type {
 } from '../../api/generated/types.gen';
 import { vIncident, vIncidentList, vNearbyIncidentList } from '../../api/generated/valibot.gen';
 
+export const NEARBY_INCIDENTS_URL = '/incidents/nearby';
 export const getIncidentListUrl = (window: IncidentWindow) => `/incidents?window=${window}`;
 export const getIncidentUrl = (incidentId: string) => `/incidents/${incidentId}`;
 
@@ -21,7 +22,7 @@ export const incidentsApi = api.injectEndpoints({
       providesTags: ['Incidents'],
     }),
     listNearbyIncidents: build.query<NearbyIncidentList, void>({
-      query: () => ({ url: '/incidents/nearby', schema: vNearbyIncidentList, cache: 'permanent' }),
+      query: () => ({ url: NEARBY_INCIDENTS_URL, schema: vNearbyIncidentList, cache: 'permanent' }),
       providesTags: ['Incidents', 'Location'],
     }),
     getIncident: build.query<Incident, string>({

@@ -2,7 +2,7 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StaleDataBanner, useFetchTime } from '../../../components/states/QueryState';
 import { COUNTRY_LIST_URL, useListCountriesQuery } from '../../destinations/endpoints';
-import { useListNearbyIncidentsQuery } from '../../incidents/endpoints';
+import { NEARBY_INCIDENTS_URL, useListNearbyIncidentsQuery } from '../../incidents/endpoints';
 import { useLocation } from '../../location/useLocation';
 import { NextTripCard } from '../../trips/components/NextTripCard';
 import { HomeHeader } from '../components/HomeHeader';
@@ -24,7 +24,7 @@ export function HomeScreen() {
 
   // One banner speaks for the screen. Incidents age faster than risk levels, so they come first.
   const bannerQuery = nearbyQuery.currentData ? nearbyQuery : countriesQuery;
-  const fetchTime = useFetchTime(nearbyQuery.currentData ? '/incidents/nearby' : COUNTRY_LIST_URL);
+  const fetchTime = useFetchTime(nearbyQuery.currentData ? NEARBY_INCIDENTS_URL : COUNTRY_LIST_URL);
 
   return (
     <Screen header={<HomeHeader />}>
