@@ -10,7 +10,7 @@ export const LOCATION_STATEMENTS: Statement[] = [
   {
     icon: 'map-marker-outline',
     title: 'Only while the app is open',
-    text: 'With your permission, Farwatch sends your position at most every 15 minutes, rounded to about 100 metres. It uses it to find incidents near you.',
+    text: 'With your permission, Farwatch sends your position at most every 15 minutes, rounded to about 100 metres, to find incidents near you.',
   },
   {
     icon: 'eye-off-outline',

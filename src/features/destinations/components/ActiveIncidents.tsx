@@ -12,7 +12,11 @@ import { Accordion } from './Accordion';
 export function ActiveIncidents({ country }: { country: Country }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { activeIncidents, activeIncidentCount } = country;
+  const { activeIncidentCount } = country;
+  // The closed accordion names the first incident, which must be the most severe.
+  const activeIncidents = [...country.activeIncidents].sort(
+    (first, second) => second.threatLevel - first.threatLevel,
+  );
 
   return (
     <ListCard>

@@ -134,6 +134,17 @@ describe('Country Detail', () => {
     expect(await screen.findByRole('button', { name: /^Airport closed/ })).toBeOnTheScreen();
   });
 
+  it('names the most severe incident before the list is opened', async () => {
+    const activeIncidents = [
+      buildIncident({ threatLevel: 2 }),
+      buildIncident({ title: 'Airport closed', threatLevel: 5 }),
+    ];
+
+    await openCountry({ activeIncidents, activeIncidentCount: 2 });
+
+    expect(await screen.findByText('Airport closed')).toBeOnTheScreen();
+  });
+
   it('opens the profile editor with the country chosen', async () => {
     await openCountry();
 

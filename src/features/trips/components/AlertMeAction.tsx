@@ -4,6 +4,7 @@ import type { Trip } from '../../../api/generated/types.gen';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/ToastProvider';
 import { getLevelName } from '../../../format/levels';
+import { useListCountriesQuery } from '../../destinations/endpoints';
 import { useCountryNames } from '../../destinations/useCountryNames';
 import {
   useCreateProfileMutation,
@@ -20,6 +21,7 @@ export function AlertMeAction({ trip }: { trip: Trip }) {
   const requestConfirmation = useConfirm();
   const { showError } = useToast();
   const getCountryName = useCountryNames();
+  const countryQuery = useListCountriesQuery(undefined, { refetchOnMountOrArgChange: false });
   const {
     data: profileList,
     error,
@@ -69,13 +71,14 @@ export function AlertMeAction({ trip }: { trip: Trip }) {
   if (plan && !includedNames && !excludedNames) {
     return <CompletedAction icon="bell-check-outline" label="Alerts set" />;
   }
-  // While the profiles reload, the plan may be out of date.
+  // The plan needs the current profiles, and a new profile needs its country's name.
+  const isPreparing = isFetching || countryQuery.isLoading;
   return (
     <TripAction
       icon="bell-plus-outline"
       label="Alert me"
       isDisabled={isConfirming}
-      isBusy={isSending || isFetching}
+      isBusy={isSending || isPreparing}
       onPress={handlePress}
     />
   );
