@@ -39,7 +39,7 @@ function describePopulation({ population }: CityInput): string {
     population >= 1e6
       ? `${roundedFormat.format(population / 1e6)} million`
       : roundedFormat.format(population);
-  return `It has about ${size} residents.`;
+  return `The population is about ${size}.`;
 }
 
 /** For example "Europe/Zurich (GMT+1 in January, GMT+2 in July)". */
@@ -111,8 +111,9 @@ export function composeCitySections(
   return {
     overview: createFactSection(
       'GeoNames data',
-      guide && escapeMarkdown(guide.overview),
-      escapeMarkdown(`${describeRole(city, country)} ${describePopulation(city)}`.trim()),
+      escapeMarkdown(
+        `${guide?.overview ?? describeRole(city, country)} ${describePopulation(city)}`.trim(),
+      ),
       formatList([
         formatField('Time zone', describeTimeZone(city.timeZone)),
         formatField('Currency', country.currencyCode && describeCurrency(country.currencyCode)),

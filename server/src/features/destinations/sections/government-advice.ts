@@ -23,7 +23,7 @@ function formatWarnings(
   }
   const sourceDate = context.country.baseline.guide.sources[government];
   return joinBlocks(
-    sourceDate ? `### Regional warnings as of ${formatDate(sourceDate)}` : '### Regional warnings',
+    sourceDate && `As of ${formatDate(sourceDate)}.`,
     formatRegionalWarnings(warnings, { namesGovernments: false }),
   );
 }
@@ -45,7 +45,10 @@ export function composeGovernmentAdvice(context: CountryContext): Section {
     return { text: escapeMarkdown(text), provenance: createAdvisoryProvenance(parent.advisories) };
   }
   const topics = listAdvisorySummaries(context).map((advisory) =>
-    formatTopic(GOVERNMENTS[advisory.government].name, formatWarnings(advisory, context)),
+    formatTopic(
+      `Regional warnings (${GOVERNMENTS[advisory.government].shortName})`,
+      formatWarnings(advisory, context),
+    ),
   );
   return {
     text: joinBlocks(...topics) || formatNoRegionNotice(context),

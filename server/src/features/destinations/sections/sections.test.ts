@@ -17,7 +17,7 @@ describe('a country page', () => {
   it('lists only the governments that have regional warnings', async () => {
     const { sections } = await getCountry(server.database, 'UA');
 
-    expect(sections.govAdvice.match(/^## .*/gm)).toEqual(['## United Kingdom']);
+    expect(sections.govAdvice.match(/^## .*/gm)).toEqual(['## Regional warnings (UK)']);
   });
 
   it('says that a national warning with no regions covers the whole country', async () => {
