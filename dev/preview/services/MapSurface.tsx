@@ -1,5 +1,5 @@
 import { geoCircle } from 'd3-geo';
-import { useEffect, useMemo, useRef, useState, type MouseEvent, type PointerEvent } from 'react';
+import { useEffect, useMemo, useState, type MouseEvent, type PointerEvent } from 'react';
 import { View } from 'react-native';
 import { PositionDot } from '../../../src/features/map/components/Pins';
 import type { MapMarker, MapRegion, MapSurfaceProps } from '../../../src/services/map';
@@ -19,7 +19,6 @@ import {
 
 const KM_PER_DEGREE = 111.2;
 const MIN_SCALE = 0.4;
-const MAX_TAP_DISTANCE = 5;
 
 function Marker({ marker, camera }: { marker: Omit<MapMarker, 'key'>; camera: Camera }) {
   const { x, y } = projectPoint(marker.point);
@@ -59,7 +58,6 @@ function OutlineMap({
   const height = size.height - padding.top - padding.bottom;
   const center = { left: width / 2, top: padding.top + height / 2 };
 
-  const dragDistance = useRef(0);
   const [userMove, setUserMove] = useState<{ origin: MapRegion; camera: Camera }>();
   const camera = useMemo(
     () =>
@@ -80,12 +78,10 @@ function OutlineMap({
 
   function handlePointerMove({ buttons, movementX, movementY }: PointerEvent) {
     if (buttons === 0) return;
-    dragDistance.current += Math.hypot(movementX, movementY);
     moveCamera({ x: x - movementX / scale, y: y - movementY / scale });
   }
 
   function handleClick({ currentTarget, clientX, clientY }: MouseEvent) {
-    if (dragDistance.current > MAX_TAP_DISTANCE) return;
     const { left, top } = currentTarget.getBoundingClientRect();
     onPress?.(unprojectOffset(camera, clientX - left - center.left, clientY - top - center.top));
   }
@@ -106,7 +102,6 @@ function OutlineMap({
         aria-hidden
         {...size}
         style={{ position: 'absolute', background: water, touchAction: 'none' }}
-        onPointerDown={() => (dragDistance.current = 0)}
         onPointerMove={handlePointerMove}
         onClick={handleClick}
         onWheel={({ deltaY }) =>

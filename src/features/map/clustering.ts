@@ -3,8 +3,8 @@ import type { Coordinates, IncidentSummary } from '../../api/generated/types.gen
 import type { MapRegion } from '../../services/map';
 import { fitRegion, getLongitudeSpan } from './regions';
 
-/** With the position dot and a highlighted incident, the map mounts at most 100 markers. */
-const MAX_MARKER_COUNT = 98;
+/** With a highlighted incident, the map mounts at most 100 markers. */
+const MAX_MARKER_COUNT = 99;
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 52;
 /** Incidents that still overlap at this zoom level, within about 60 m, are never separated. */

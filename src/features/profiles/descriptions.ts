@@ -1,7 +1,7 @@
 import type { Profile } from '../../api/generated/types.gen';
 import { formatCount } from '../../format/text';
 
-export const PROFILE_LIMIT_MESSAGE = 'You’ve reached the profile limit. Delete one to add another.';
+export const PROFILE_LIMIT_MESSAGE = "You've reached the profile limit. Delete one to add another.";
 
 export function describeArea({ areaType, areaName, countryCode, radiusKm }: Profile): string {
   if (areaType === 'country') return `All of ${areaName ?? countryCode}`;

@@ -16,14 +16,14 @@ export function useProfileActions() {
 
   /** Returns false, and tells the user why, if the phone is offline. */
   function checkConnection(): boolean {
-    if (!isOnline) showError('Profiles can’t be changed offline', CONNECTION_REQUIRED_MESSAGE);
+    if (!isOnline) showError("Profiles can't be changed offline", CONNECTION_REQUIRED_MESSAGE);
     return isOnline;
   }
 
   async function setProfileEnabled({ id, name }: Profile, enabled: boolean): Promise<void> {
     if (!checkConnection()) return;
     const { error } = await updateProfile({ id, enabled });
-    if (error) showError(`Couldn’t turn ${enabled ? 'on' : 'off'} “${name}”`, describeError(error));
+    if (error) showError(`Couldn't turn ${enabled ? 'on' : 'off'} “${name}”`, describeError(error));
   }
 
   /** Resolves to true if the profile was deleted. */
@@ -39,7 +39,7 @@ export function useProfileActions() {
 
     void notificationAsync(NotificationFeedbackType.Warning);
     const { error } = await deleteProfile(id);
-    if (error) showError(`Couldn’t delete “${name}”`, describeError(error));
+    if (error) showError(`Couldn't delete “${name}”`, describeError(error));
     return !error;
   }
 

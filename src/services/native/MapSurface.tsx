@@ -133,7 +133,7 @@ function MapUnavailableNotice({ padding }: MapSurfaceProps) {
     <View style={[styles.notice, noticeStyle]}>
       <Icon name="map-outline" size={32} color={label} />
       <Text variant="metadata" color={label} align="center">
-        The map isn’t available in this version.
+        The map is not available in this version.
       </Text>
     </View>
   );

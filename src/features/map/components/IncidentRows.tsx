@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { IncidentSummary } from '../../../api/generated/types.gen';
@@ -53,6 +53,7 @@ function RowSeparator() {
 
 interface IncidentRowsProps {
   incidents: IncidentSummary[];
+  header: ReactElement | null;
   isScrollEnabled: boolean;
   onOpenIncident: (incidentId: string) => void;
   onRefresh: () => PromiseLike<unknown>;
@@ -60,6 +61,7 @@ interface IncidentRowsProps {
 
 export function IncidentRows({
   incidents,
+  header,
   isScrollEnabled,
   onOpenIncident,
   onRefresh,
@@ -78,6 +80,7 @@ export function IncidentRows({
       renderItem={({ item }) => (
         <IncidentRow incident={item} onPress={() => onOpenIncident(item.id)} />
       )}
+      ListHeaderComponent={header}
       ItemSeparatorComponent={RowSeparator}
       scrollEnabled={isScrollEnabled}
       // A more severe incident that comes into view must appear, not be inserted above the top.

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeError, getErrorCode } from '../../../api/errors';
 import type { IncidentSummary } from '../../../api/generated/types.gen';
 import { Button, type ButtonProps } from '../../../components/Button';
@@ -19,7 +21,7 @@ function SheetNotice({ icon, tone, message, action }: Notice & { icon: IconName;
   const { colors } = useTheme();
   return (
     <ScrollContent>
-      <Row gap={12}>
+      <Row gap={12} style={styles.notice}>
         <IconTile name={icon} tone={tone} />
         <Column flex={1}>
           <Text color={colors.secondaryText}>{message}</Text>
@@ -40,6 +42,8 @@ interface IncidentSheetProps extends SheetPosition {
   title: string;
   incidents: IncidentSummary[];
   emptyNotice: Notice;
+  /** Repeated above the rows when the sheet is expanded, which covers the toolbar's copy. */
+  banner: ReactElement;
   onOpenIncident: (incidentId: string) => void;
 }
 
@@ -49,6 +53,7 @@ export function IncidentSheet({
   title,
   incidents,
   emptyNotice,
+  banner,
   onOpenIncident,
   ...position
 }: IncidentSheetProps) {
@@ -62,6 +67,7 @@ export function IncidentSheet({
         ) : (
           <IncidentRows
             incidents={incidents}
+            header={position.isExpanded ? banner : null}
             isScrollEnabled={position.isExpanded}
             onOpenIncident={onOpenIncident}
             onRefresh={query.refetch}
@@ -100,3 +106,5 @@ export function IncidentSheet({
     </DraggableSheet>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingTop: 10 } });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import MapView from 'react-native-maps';
 import { buildAlert, buildIncident } from '../../../../dev/fake-api/builders';
 import {
   createTestApp,
@@ -10,6 +11,9 @@ import {
 } from '../../../../test/app';
 import { setOnline } from '../../../../test/device';
 import type { Incident } from '../../../api/generated/types.gen';
+import { MapSurface } from '../../../services/native/MapSurface';
+
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 
 function buildRecentIncident({
   ageDays = 0,
@@ -159,6 +163,21 @@ it('keeps the pins under an offline banner', async () => {
 });
 
 if (Platform.OS === 'android') {
+  it('shows facts, advice and coordinates with no MapView in a build without a map key', async () => {
+    const incident = buildRecentIncident({ lat: -1.29, lon: 36.82 });
+    const app = await createTestApp({ incidents: [incident] });
+    app.services.MapSurface = MapSurface;
+    await app.launch();
+    await openMenuItem('Map');
+
+    await pressButton(/^Protest\. Level 4/);
+
+    expect(await screen.findByText(incident.facts)).toBeOnTheScreen();
+    expect(screen.getByText(incident.advice)).toBeOnTheScreen();
+    expect(screen.getByText('-1.29000, 36.82000')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(0);
+  });
+
   it('collapses the sheet on Back', async () => {
     await openMap([buildRecentIncident()]);
     await pressButton('1 incident in view');

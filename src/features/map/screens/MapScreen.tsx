@@ -64,7 +64,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map' | 'IncidentOn
       };
     }
     return {
-      message: `Nothing has been reported in the last ${WINDOW_NAMES[timeWindow]}.`,
+      message: `Nothing reported in the last ${WINDOW_NAMES[timeWindow]}.`,
       action:
         timeWindow === '30d'
           ? undefined
@@ -72,6 +72,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map' | 'IncidentOn
     };
   }
 
+  const staleDataBanner = <StaleDataBanner query={query} updatedAt={fetchTime} />;
   return (
     <View style={styles.screen}>
       <View
@@ -97,7 +98,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map' | 'IncidentOn
         timeWindow={timeWindow}
         onTimeWindowChange={setTimeWindow}
       >
-        {query.currentData && <StaleDataBanner query={query} updatedAt={fetchTime} />}
+        {query.currentData && staleDataBanner}
         {isUnavailable && (
           <Banner
             tone="caution"
@@ -116,6 +117,7 @@ export function MapScreen({ route, navigation }: ScreenProps<'Map' | 'IncidentOn
       <IncidentSheet
         {...listing}
         query={query}
+        banner={staleDataBanner}
         emptyNotice={getEmptyNotice()}
         collapsedHeight={padding.bottom}
         expandedHeight={height - padding.top}

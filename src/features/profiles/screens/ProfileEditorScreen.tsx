@@ -37,7 +37,7 @@ function NewProfileEditor({ countryCode }: { countryCode?: string }) {
 function FormSkeleton() {
   return (
     <Skeleton>
-      {[80, 78, 190, 86].map((height) => (
+      {[80, 78, 200, 86].map((height) => (
         <SkeletonBlock key={height} height={height} />
       ))}
     </Skeleton>

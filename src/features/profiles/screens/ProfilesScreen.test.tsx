@@ -51,7 +51,7 @@ it('rolls the toggle back with a message when the server fails', async () => {
 
   await pressByRole('switch', 'Kenya');
 
-  expect(await screen.findByText('Couldn’t turn off “Kenya”')).toBeOnTheScreen();
+  expect(await screen.findByText("Couldn't turn off “Kenya”")).toBeOnTheScreen();
   expect(await screen.findByRole('switch', { name: 'Kenya', checked: true })).toBeOnTheScreen();
 });
 
@@ -83,7 +83,7 @@ it('restores a profile whose deletion fails', async () => {
   requestDeletion();
   await pressButton('Delete');
 
-  expect(await screen.findByText('Couldn’t delete “Kenya”')).toBeOnTheScreen();
+  expect(await screen.findByText("Couldn't delete “Kenya”")).toBeOnTheScreen();
   expect(await screen.findByText('All of Kenya')).toBeOnTheScreen();
 });
 
