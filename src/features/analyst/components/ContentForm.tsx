@@ -11,7 +11,7 @@ import { listInvalidLabels, type FieldDescription } from '../fieldDescriptions';
 import { useContentEditor } from '../useContentEditor';
 import { ConflictCard } from './ConflictCard';
 import { FormContent } from './FormContent';
-import { RiskLevelCard } from './RiskLevelCard';
+import { RiskLevelFields } from './RiskLevelFields';
 import { SectionEditor } from './SectionEditor';
 import { SubmitStatus } from './SubmitStatus';
 
@@ -60,7 +60,7 @@ export function ContentForm({ initialDestination }: { initialDestination: Countr
             )}
           </form.Subscribe>
         )}
-        <RiskLevelCard form={form} destination={destination} />
+        <RiskLevelFields form={form} destination={destination} />
         <SectionLabel>Sections</SectionLabel>
         <ListCard>
           {sections.map((section) => (

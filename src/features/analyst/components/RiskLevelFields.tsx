@@ -1,7 +1,7 @@
 import { useSelector } from '@tanstack/react-form';
 import type { City, Country } from '../../../api/generated/types.gen';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
+import { Card, ListCard } from '../../../components/Card';
 import { LevelPicker } from '../../../components/form/LevelPicker';
 import { Row } from '../../../components/Layout';
 import { RiskChip } from '../../../components/RiskChip';
@@ -12,7 +12,7 @@ import { isCity } from '../contentValues';
 import type { ContentFormApi } from '../useContentEditor';
 import { ToggleRow } from './ToggleRow';
 
-export function RiskLevelCard({
+export function RiskLevelFields({
   form,
   destination,
 }: {
@@ -27,29 +27,35 @@ export function RiskLevelCard({
     : 'Follow government advisories';
 
   return (
-    <Card>
-      <Row justify="space-between" wrap>
-        <Text role="heading" variant="cardTitle">
-          Risk level
-        </Text>
-        <RiskChip level={destination.riskLevel} />
-      </Row>
-      <ProvenanceLine provenance={destination.levelProvenance} />
-      {raisedAdvisoryLevel !== null && (
-        <Banner
-          tone="warning"
-          icon="trending-up"
-          message={`A newer advisory implies level ${raisedAdvisoryLevel}, ${getLevelName(raisedAdvisoryLevel)}.`}
+    <>
+      <Card>
+        <Row justify="space-between" wrap>
+          <Text role="heading" variant="cardTitle">
+            Risk level
+          </Text>
+          <RiskChip level={destination.riskLevel} />
+        </Row>
+        <ProvenanceLine provenance={destination.levelProvenance} />
+        {raisedAdvisoryLevel !== null && (
+          <Banner
+            tone="warning"
+            icon="trending-up"
+            message={`A newer advisory implies level ${raisedAdvisoryLevel}, ${getLevelName(raisedAdvisoryLevel)}.`}
+          />
+        )}
+        <ToggleRow
+          label={followLabel}
+          hint={
+            riskLevel === null
+              ? 'Turn off to set the level yourself.'
+              : 'Turn on to update it automatically.'
+          }
+          value={riskLevel === null}
+          onChange={(isFollowing) =>
+            form.setFieldValue('riskLevel', isFollowing ? null : destination.riskLevel)
+          }
         />
-      )}
-      <ToggleRow
-        label={followLabel}
-        hint="Turn off to set the level yourself."
-        value={riskLevel === null}
-        onChange={(isFollowing) =>
-          form.setFieldValue('riskLevel', isFollowing ? null : destination.riskLevel)
-        }
-      />
+      </Card>
       {riskLevel !== null && (
         <LevelPicker
           label="Risk level"
@@ -58,13 +64,15 @@ export function RiskLevelCard({
         />
       )}
       {raisedAdvisoryLevel !== null && riskLevel === destination.riskLevel && (
-        <ToggleRow
-          label="Keep this level"
-          hint="Confirms that you have read the newer advisory."
-          value={isLevelConfirmed}
-          onChange={(value) => form.setFieldValue('isLevelConfirmed', value)}
-        />
+        <ListCard>
+          <ToggleRow
+            label="Keep this level"
+            hint="Confirms that you have read the newer advisory."
+            value={isLevelConfirmed}
+            onChange={(value) => form.setFieldValue('isLevelConfirmed', value)}
+          />
+        </ListCard>
       )}
-    </Card>
+    </>
   );
 }
