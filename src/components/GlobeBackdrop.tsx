@@ -21,5 +21,5 @@ export function GlobeBackdrop({ placement }: { placement: 'bottom' | 'right' }) 
 const styles = StyleSheet.create({
   gradient: { overflow: 'hidden', pointerEvents: 'none' },
   bottom: { position: 'absolute', top: '38%', right: -100, width: 550, height: 550 },
-  right: { position: 'absolute', top: -88, right: -90, width: 310, height: 310 },
+  right: { position: 'absolute', top: 14, right: -44, width: 270, height: 270 },
 });

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,7 +38,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const isNarrow = useWindowDimensions().width / state.routes.length < NARROW_TAB_WIDTH;
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BAR_MARGIN }]}>
+    <LinearGradient
+      colors={[`${colors.background}00`, colors.background]}
+      locations={[0, 0.6]}
+      style={[styles.container, { paddingBottom: insets.bottom + BAR_MARGIN }]}
+    >
       <View
         role="tablist"
         style={[
@@ -74,15 +79,18 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           );
         })}
       </View>
-    </View>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: BAR_MARGIN,
-    right: BAR_MARGIN,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 20,
+    paddingHorizontal: BAR_MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

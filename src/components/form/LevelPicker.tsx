@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { describeLevel, getLevelName, LEVELS } from '../../format/levels';
 import { radii, useTheme } from '../../theme';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+/** On a narrower screen "Moderate" needs more than an equal share of the row. */
+const MIN_WIDTH_FOR_EQUAL_OPTIONS = 375;
 
 interface LevelPickerProps {
   label: string;
@@ -13,6 +16,7 @@ interface LevelPickerProps {
 
 export function LevelPicker({ label, value, onChange }: LevelPickerProps) {
   const { colors, getLevelColors } = useTheme();
+  const flexBasis = useWindowDimensions().width < MIN_WIDTH_FOR_EQUAL_OPTIONS ? 'auto' : 0;
   const selectionRing = {
     boxShadow: `0 0 0 1.5px ${colors.background}, 0 0 0 3.5px ${colors.text}`,
   };
@@ -32,7 +36,7 @@ export function LevelPicker({ label, value, onChange }: LevelPickerProps) {
             onPress={() => onChange(level)}
             style={[
               styles.option,
-              { backgroundColor: isSelected ? solid : fill },
+              { flexBasis, backgroundColor: isSelected ? solid : fill },
               isSelected && selectionRing,
             ]}
           >
@@ -54,7 +58,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: 44,
     minHeight: 58,
-    paddingHorizontal: 3,
     borderRadius: radii.control,
     alignItems: 'center',
     justifyContent: 'center',
