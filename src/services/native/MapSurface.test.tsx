@@ -43,7 +43,9 @@ function TestMap(props: Partial<MapSurfaceProps>) {
 const getNativeProps = () => screen.getByLabelText('Map').props;
 
 function emitMapEvent(handlerName: string, nativeEvent = {}) {
-  act(() => getNativeProps()[handlerName]({ nativeEvent }));
+  act(() => {
+    getNativeProps()[handlerName]({ nativeEvent });
+  });
 }
 
 function renderReadyMap(props?: Partial<MapSurfaceProps>) {
