@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPreparingPool } from './prepared-query.js';
 import type { AccountTables } from './tables/accounts.js';
 import type { AlertTables } from './tables/alerts.js';
 import type { DestinationTables } from './tables/destinations.js';
@@ -41,7 +42,7 @@ export function connectDatabase(url: string, logger: Logger, poolSize = 10): Dat
   pool.on('connect', (client) => client.on('error', logError));
 
   const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { database, pool };

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { isBefore } from 'date-fns/isBefore';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { prepareQuery, type ParameterFactory } from '../../database/prepared-query.js';
 import type { SignInMethod } from '../../database/tables/accounts.js';
 import { deleteSessionLocation } from '../locations/queries.js';
 import { deleteSessionDevices } from '../push/devices.js';
@@ -37,26 +38,30 @@ export function selectLiveSessions(database: Database) {
     .where('users.active', '=', true);
 }
 
+const queryLiveSession = prepareQuery(
+  (database, parameter: ParameterFactory<{ tokenHash: string }>) =>
+    selectLiveSessions(database)
+      .select([
+        'sessions.id',
+        'sessions.userId',
+        'sessions.method',
+        'sessions.expiresAt',
+        'users.email',
+        'users.name as userName',
+        'users.role',
+        'users.pushEnabled',
+        'users.orgId',
+        'organisations.name as organisationName',
+        'organisations.subscriptionActive',
+        'organisations.entitlements',
+        'organisations.assistancePhone',
+        'organisations.locateUrl',
+      ])
+      .where('sessions.tokenHash', '=', parameter('tokenHash')),
+);
+
 export function findLiveSession(database: Database, token: string) {
-  return selectLiveSessions(database)
-    .select([
-      'sessions.id',
-      'sessions.userId',
-      'sessions.method',
-      'sessions.expiresAt',
-      'users.email',
-      'users.name as userName',
-      'users.role',
-      'users.pushEnabled',
-      'users.orgId',
-      'organisations.name as organisationName',
-      'organisations.subscriptionActive',
-      'organisations.entitlements',
-      'organisations.assistancePhone',
-      'organisations.locateUrl',
-    ])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+  return queryLiveSession(database, { tokenHash: hashToken(token) });
 }
 
 export type LiveSession = NonNullable<Awaited<ReturnType<typeof findLiveSession>>>;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.js';
+import { buildJsonArray, buildJsonObject } from '../../database/json.js';
+import { prepareQuery, type ParameterFactory } from '../../database/prepared-query.js';
 import { ApiError } from '../../http/errors.js';
 import type {
   City,
@@ -9,7 +10,7 @@ import type {
   Country,
   CountrySummary,
 } from '../../http/generated/types.gen.js';
-import { ACTIVE_STATUSES, INCIDENT_SUMMARY_COLUMNS } from '../incidents/summary.js';
+import { ACTIVE_STATUSES, selectLatestSummaries } from '../incidents/summary.js';
 
 const MAX_ACTIVE_INCIDENT_COUNT = 20;
 const MAX_REVIEW_COUNT = 100;
@@ -60,40 +61,43 @@ export function listCities(database: Database): Promise<CitySummary[]> {
     .execute();
 }
 
-export async function getCountry(database: Database, code: string): Promise<Country> {
-  const citySummary = jsonBuildObject(
-    Object.fromEntries(CITY_SUMMARY_COLUMNS.map((column) => [column, sql.ref(`cities.${column}`)])),
+const queryCountry = prepareQuery((database, parameter: ParameterFactory<{ code: string }>) => {
+  const cityJson = buildJsonObject(
+    CITY_SUMMARY_COLUMNS.map((column) => `cities.${column}` as const),
   );
-  const cities = sql<CitySummary[]>`(
-    select coalesce(json_agg(${citySummary} order by is_capital desc, population desc, geonames_id), '[]')
-    from cities where country_code = ${code})`;
-  const incidentQuery = database
-    .selectFrom('incidents')
-    .where('countryCode', '=', code)
-    .where('status', 'in', ACTIVE_STATUSES);
-  const incidentCount = incidentQuery.select(sql<number>`count(*)::integer`.as('count'));
+  const cityOrder = sql`is_capital desc, population desc, geonames_id`;
+  const cities = database
+    .selectFrom('cities')
+    .select(buildJsonArray<CitySummary>(cityJson, cityOrder).as('items'))
+    .where('countryCode', '=', parameter('code'));
 
-  const country = await database
+  // A prepared plan can use the partial index only if the statuses are literals.
+  const statuses = ACTIVE_STATUSES.map((status) => sql.lit(status));
+  const incidents = database
+    .selectFrom('incidents')
+    .where('countryCode', '=', parameter('code'))
+    .where('status', 'in', statuses);
+  const incidentCount = incidents.select(sql<number>`count(*)::integer`.as('count'));
+  const latestIncidents = selectLatestSummaries(database, incidents, MAX_ACTIVE_INCIDENT_COUNT);
+
+  return database
     .selectFrom('countries')
     .select([
       ...COUNTRY_SUMMARY_COLUMNS,
       ...PAGE_COLUMNS,
       'emergencyNumbers',
       'advisorySummaries as advisories',
+      cities.$asScalar().$notNull().as('cities'),
+      incidentCount.$asScalar().$notNull().as('activeIncidentCount'),
+      latestIncidents.$asScalar().$notNull().as('activeIncidents'),
     ])
-    .select([cities.as('cities'), incidentCount.$asScalar().$notNull().as('activeIncidentCount')])
-    .where('code', '=', code)
-    .executeTakeFirst();
-  if (!country) throw new ApiError('not_found');
-  if (country.activeIncidentCount === 0) return { ...country, activeIncidents: [] };
+    .where('code', '=', parameter('code'));
+});
 
-  const activeIncidents = await incidentQuery
-    .select(INCIDENT_SUMMARY_COLUMNS)
-    .orderBy('updatedAt', 'desc')
-    .orderBy('id')
-    .limit(MAX_ACTIVE_INCIDENT_COUNT)
-    .execute();
-  return { ...country, activeIncidents };
+export async function getCountry(database: Database, code: string): Promise<Country> {
+  const country = await queryCountry(database, { code });
+  if (!country) throw new ApiError('not_found');
+  return country;
 }
 
 export async function getCity(database: Database, id: string): Promise<City> {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
-import { fetchPage } from '../../http/cursor.js';
+import { buildPage, decodeCursor, selectPage } from '../../http/cursor.js';
 import type {
   AnalystIncidentPage,
   ListAnalystIncidentsData,
@@ -42,9 +42,10 @@ export async function listAnalystIncidents(
       .as('updateCount'),
   ]);
 
-  const [page, { rowCount }] = await Promise.all([
-    fetchPage(items, { table: 'incidents', timeColumn, direction, cursor }),
+  const position = decodeCursor(cursor, direction);
+  const [rows, { rowCount }] = await Promise.all([
+    selectPage(items, { table: 'incidents', timeColumn, direction }, position).execute(),
     incidents.select(ROW_COUNT).executeTakeFirstOrThrow(),
   ]);
-  return { ...page, totalCount: rowCount };
+  return { ...buildPage(rows, timeColumn), totalCount: rowCount };
 }

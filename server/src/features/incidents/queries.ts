@@ -21,6 +21,7 @@ import {
   computeWindowStart,
   INCIDENT_SUMMARY_COLUMNS,
   selectIncidentsSince,
+  selectLatestSummaries,
 } from './summary.js';
 
 type IncidentFilters = NonNullable<ListIncidentsData['query']>;
@@ -81,16 +82,13 @@ function computeListStart({ window, since }: IncidentFilters): Date {
   return window ? max([sinceTime, computeWindowStart(window)]) : sinceTime;
 }
 
-export function listIncidents(
+export async function listIncidents(
   database: Database,
   filters: IncidentFilters,
 ): Promise<IncidentSummary[]> {
-  return selectIncidentsSince(database, computeListStart(filters))
-    .select(INCIDENT_SUMMARY_COLUMNS)
-    .orderBy('updatedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(MAX_INCIDENT_COUNT)
-    .execute();
+  const incidents = selectIncidentsSince(database, computeListStart(filters));
+  const query = selectLatestSummaries(database, incidents, MAX_INCIDENT_COUNT);
+  return (await query.executeTakeFirstOrThrow()).items;
 }
 
 export async function listNearbyIncidents(

@@ -1,6 +1,12 @@
 import { subHours } from 'date-fns/subHours';
-import type { Database } from '../../database/connection.js';
-import type { IncidentStatus, IncidentWindow } from '../../http/generated/types.gen.js';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../database/connection.js';
+import { buildJsonArray, buildJsonObject } from '../../database/json.js';
+import type {
+  IncidentStatus,
+  IncidentSummary,
+  IncidentWindow,
+} from '../../http/generated/types.gen.js';
 
 export const ACTIVE_STATUSES: readonly IncidentStatus[] = ['published', 'updated'];
 
@@ -32,4 +38,18 @@ export function selectIncidentsSince(database: Database, since: Date) {
     .selectFrom('incidents')
     .where('incidents.status', '!=', 'draft')
     .where('incidents.updatedAt', '>=', since.toISOString());
+}
+
+/** Selects one row, whose `items` are the `maxCount` most recently updated of `incidents`. */
+export function selectLatestSummaries(
+  database: Database,
+  incidents: SelectQueryBuilder<Tables, 'incidents', object>,
+  maxCount: number,
+) {
+  const order = sql`updated_at desc, id desc`;
+  const summary = buildJsonObject(INCIDENT_SUMMARY_COLUMNS);
+  const latest = incidents.select(INCIDENT_SUMMARY_COLUMNS).orderBy(order).limit(sql.lit(maxCount));
+  return database
+    .selectFrom(latest.as('incidents'))
+    .select(buildJsonArray<IncidentSummary>(summary, order).as('items'));
 }

@@ -1,7 +1,8 @@
 import type { Database } from '../../database/connection.js';
+import { prepareQuery, type ParameterFactory } from '../../database/prepared-query.js';
 import { ApiError } from '../../http/errors.js';
 import type { Coordinates, NearestCity, PointDescription } from '../../http/generated/types.gen.js';
-import { buildDistanceKm, referencePoint } from '../matching/geometry.js';
+import { buildDistanceKm, referencePoint, type PointOperands } from '../matching/geometry.js';
 import { findCountryCode } from './borders.js';
 
 const MAX_CITY_DISTANCE_KM = 100;
@@ -14,18 +15,34 @@ function findCountry(database: Database, code: string) {
     .executeTakeFirst();
 }
 
+function selectNearestCity(database: Database, point: PointOperands) {
+  const distanceKm = buildDistanceKm(point, referencePoint('cities'));
+  return database
+    .selectFrom('cities')
+    .select(['id', 'name', distanceKm.as('distanceKm')])
+    .where(distanceKm, '<=', MAX_CITY_DISTANCE_KM)
+    .orderBy('distanceKm')
+    .limit(1);
+}
+
+const queryNearestCityInCountry = prepareQuery(
+  (database, parameter: ParameterFactory<Coordinates & { countryCode: string }>) =>
+    selectNearestCity(database, { lat: parameter('lat'), lon: parameter('lon') }).where(
+      'countryCode',
+      '=',
+      parameter('countryCode'),
+    ),
+);
+
 async function findNearestCity(
   database: Database,
   point: Coordinates,
   countryCode: string | null,
 ): Promise<NearestCity | null> {
-  const distanceKm = buildDistanceKm(point, referencePoint('cities'));
-  let query = database
-    .selectFrom('cities')
-    .select(['id', 'name', distanceKm.as('distanceKm')])
-    .where(distanceKm, '<=', MAX_CITY_DISTANCE_KM);
-  if (countryCode) query = query.where('countryCode', '=', countryCode);
-  return (await query.orderBy('distanceKm').limit(1).executeTakeFirst()) ?? null;
+  const city = countryCode
+    ? await queryNearestCityInCountry(database, { ...point, countryCode })
+    : await selectNearestCity(database, point).executeTakeFirst();
+  return city ?? null;
 }
 
 /** Throws `invalid_request` for an unknown `countryCode`. */

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { prepareQuery, type ParameterFactory } from '../../database/prepared-query.js';
 import type { LocationUpload } from '../../http/generated/types.gen.js';
 
 // A trigger on last_locations recentres the user's current-location profiles on every write.
@@ -13,37 +14,41 @@ export function findLastLocation(database: Database, userId: string) {
     .executeTakeFirst();
 }
 
+const upsertLocation = prepareQuery(
+  (database, parameter: ParameterFactory<LocationUpload & { sessionId: string }>) => {
+    // Locking the session keeps an upload from outliving a concurrent sign-out.
+    const sessionLocation = database
+      .selectFrom('sessions')
+      .select(['userId', 'id', ...LOCATION_COLUMNS.map((column) => parameter(column).as(column))])
+      .where('id', '=', parameter('sessionId'))
+      .forKeyShare();
+
+    return database
+      .insertInto('lastLocations')
+      .columns(['userId', 'sessionId', ...LOCATION_COLUMNS])
+      .expression(sessionLocation)
+      .onConflict((conflict) =>
+        conflict
+          .column('userId')
+          .doUpdateSet({
+            sessionId: parameter('sessionId'),
+            lat: parameter('lat'),
+            lon: parameter('lon'),
+            capturedAt: parameter('capturedAt'),
+          })
+          .where('lastLocations.capturedAt', '<=', parameter('capturedAt')),
+      )
+      .returning(LOCATION_COLUMNS);
+  },
+);
+
 /** Returns undefined, and writes nothing, if the stored location is newer or the session is gone. */
 export function upsertSessionLocation(
   database: Database,
   sessionId: string,
-  { lat, lon, capturedAt }: LocationUpload,
+  upload: LocationUpload,
 ) {
-  // Locking the session keeps an upload from outliving a concurrent sign-out.
-  const sessionLocation = database
-    .selectFrom('sessions')
-    .select((builder) => [
-      'userId',
-      'id',
-      builder.val(lat).as('lat'),
-      builder.val(lon).as('lon'),
-      builder.val(capturedAt).as('capturedAt'),
-    ])
-    .where('id', '=', sessionId)
-    .forKeyShare();
-
-  return database
-    .insertInto('lastLocations')
-    .columns(['userId', 'sessionId', ...LOCATION_COLUMNS])
-    .expression(sessionLocation)
-    .onConflict((conflict) =>
-      conflict
-        .column('userId')
-        .doUpdateSet({ sessionId, lat, lon, capturedAt })
-        .where('lastLocations.capturedAt', '<=', capturedAt),
-    )
-    .returning(LOCATION_COLUMNS)
-    .executeTakeFirst();
+  return upsertLocation(database, { ...upload, sessionId });
 }
 
 export async function deleteSessionLocation(database: Database, sessionId: string): Promise<void> {
