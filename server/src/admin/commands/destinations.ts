@@ -1,16 +1,16 @@
 import { Option, type Command } from 'commander';
-import { importAdvisories } from '../../features/advisories/import-advisories.js';
-import { readAdvisoryFile, type NamedAdvisoryFile } from '../../features/advisories/read-file.js';
-import { formatImportReport } from '../../features/advisories/report.js';
+import type { NamedAdvisoryFile } from '../../features/advisories/read-file.js';
 import { GOVERNMENT_IDS } from '../../features/destinations/governments.js';
-import { seedDestinations } from '../../features/destinations/seed.js';
 import type { Government } from '../../http/generated/types.gen.js';
 import { OperatorError } from '../../operator-error.js';
 import { runWithDatabase } from '../database.js';
 import { addImportCommand, runImport, type ImportOptions } from '../import-command.js';
 
-function seedBaseline(): Promise<void> {
-  return runWithDatabase(async ({ database }) => {
+// The content modules are imported on use, because loading them doubles the start-up of any command.
+
+async function seedBaseline(): Promise<void> {
+  const { seedDestinations } = await import('../../features/destinations/seed.js');
+  await runWithDatabase(async ({ database }) => {
     const { countryCount, cityCount, changedPageCount } = await seedDestinations(database);
     console.log(
       `Loaded ${countryCount} countries and ${cityCount} cities. Pages changed: ${changedPageCount}.`,
@@ -23,6 +23,10 @@ async function importAdvisoryFiles(
   paths: string[],
   options: ImportOptions & { source: Government },
 ): Promise<void> {
+  const { importAdvisories } = await import('../../features/advisories/import-advisories.js');
+  const { readAdvisoryFile } = await import('../../features/advisories/read-file.js');
+  const { formatImportReport } = await import('../../features/advisories/report.js');
+
   const files: NamedAdvisoryFile[] = [];
   const errorMessages: string[] = [];
   for (const [index, path] of paths.entries()) {
