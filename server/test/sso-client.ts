@@ -3,12 +3,14 @@ import supertest from 'supertest';
 import type { SsoAuthorization, StartSsoData } from '../src/http/generated/types.gen.js';
 import type { TestServer } from './server.js';
 
+type ApiServer = Pick<TestServer, 'api'>;
+
 export const REDIRECT_URI = 'farwatch://sso';
 const codeVerifier = randomPKCECodeVerifier();
 const codeChallenge = await calculatePKCECodeChallenge(codeVerifier);
 
 export function requestAuthorization(
-  { api }: TestServer,
+  { api }: ApiServer,
   query: Partial<StartSsoData['query']> = {},
 ) {
   return api
@@ -29,7 +31,7 @@ async function submitSignInPage(authorizationUrl: string, email: string): Promis
 }
 
 /** Signs in at the identity provider and returns the body for POST /auth/sso/exchange. */
-export async function authorizeUser(server: TestServer, email: string, redirectUri = REDIRECT_URI) {
+export async function authorizeUser(server: ApiServer, email: string, redirectUri = REDIRECT_URI) {
   const response = await requestAuthorization(server, { redirectUri }).expect(200);
   const { authorizationUrl } = response.body as SsoAuthorization;
   const { searchParams } = await submitSignInPage(authorizationUrl, email);
@@ -37,10 +39,10 @@ export async function authorizeUser(server: TestServer, email: string, redirectU
   return { code, state, iss, codeVerifier };
 }
 
-export function postExchange({ api }: TestServer, exchange: object) {
+export function postExchange({ api }: ApiServer, exchange: object) {
   return api.post('/auth/sso/exchange').send(exchange);
 }
 
-export async function signInWithSso(server: TestServer, email: string) {
+export async function signInWithSso(server: ApiServer, email: string) {
   return postExchange(server, await authorizeUser(server, email));
 }

@@ -24,7 +24,7 @@ export async function createTripOwner(server: TestServer) {
 
 /** Imports a London to Nairobi flight for each of `overrides`, numbered from row 2. */
 export function importTestTrips(
-  { database }: TestServer,
+  { database }: Pick<TestServer, 'database'>,
   overrides: Partial<TripRow>[] = [{}],
   organisationSlug = ORGANISATION_SLUG,
 ) {

@@ -28,6 +28,7 @@ export function spawnServer(outputDirectory: string, environment: NodeJS.Process
   const findStartLine = () => /^.*"Server started".*$/m.exec(output)?.[0];
 
   return {
+    pid: child.pid,
     exit,
     /** Returns the API's port. A worker has none. */
     async waitUntilStarted(): Promise<number | undefined> {

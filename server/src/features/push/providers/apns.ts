@@ -17,7 +17,7 @@ const errorBodySchema = v.pipe(
   v.object({ reason: v.string(), timestamp: v.optional(v.number()) }),
 );
 
-async function signProviderToken(config: ApnsConfig): Promise<IssuedToken> {
+export async function signProviderToken(config: ApnsConfig): Promise<IssuedToken> {
   const value = await new SignJWT()
     .setProtectedHeader({ alg: 'ES256', kid: config.APNS_KEY_ID })
     .setIssuer(config.APNS_TEAM_ID)
