@@ -21,6 +21,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', workers: 1 },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { seedDemoData } from '../../server/dev/demo/seed.js';
-import { createSession } from '../../server/src/features/auth/sessions.js';
+import { createDemoToken } from '../support/demo.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
 import type { DeviceSettings } from '../support/phone.js';
 
@@ -73,18 +73,10 @@ interface ScreenshotFixtures {
 export const test = baseTest.extend<ScreenshotFixtures>({
   captureScreen: ({ page }, provide) => provide((name) => captureVariants(page, name)),
 
-  launchDemo: async ({ server: { database, identityProvider }, phone }, provide) => {
-    await seedDemoData(database, identityProvider);
+  launchDemo: async ({ server, phone }, provide) => {
+    await seedDemoData(server.database, server.identityProvider);
     await provide(async (email, settings) => {
-      const user = await database
-        .selectFrom('users')
-        .select('id')
-        .where('email', '=', email)
-        .executeTakeFirstOrThrow();
-      await phone.launch({
-        token: await createSession(database, user.id, 'password'),
-        ...settings,
-      });
+      await phone.launch({ token: await createDemoToken(server, email), ...settings });
     });
   },
 });

@@ -1,5 +1,6 @@
 import type { Database } from '../../src/database/connection.js';
 import { seedDemoOrganisations, seedDemoUsers, type SsoClient } from './accounts.js';
+import { seedDemoAudience, seedDemoDeliveries } from './audience.js';
 import { seedDemoIncidents } from './incidents.js';
 import { seedDemoTraveller } from './traveller.js';
 
@@ -11,5 +12,7 @@ export async function seedDemoData(database: Database, ssoClient: SsoClient): Pr
 
   await seedDemoUsers(database);
   await seedDemoTraveller(database);
+  await seedDemoAudience(database);
   await seedDemoIncidents(database);
+  await seedDemoDeliveries(database);
 }
