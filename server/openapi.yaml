@@ -989,6 +989,7 @@ components:
             [
               revision,
               levelProvenance,
+              hasAnalystLevel,
               raisedAdvisoryLevel,
               advisories,
               emergencyNumbers,
@@ -1001,6 +1002,9 @@ components:
           properties:
             revision: { $ref: '#/components/schemas/Revision' }
             levelProvenance: { $ref: '#/components/schemas/Provenance' }
+            hasAnalystLevel:
+              type: boolean
+              description: False when the level follows the advisories.
             raisedAdvisoryLevel:
               anyOf: [{ $ref: '#/components/schemas/Level' }, { type: 'null' }]
               description: 'The level that a newer advisory implies, when it exceeds the level an analyst set.'
@@ -1446,10 +1450,11 @@ components:
       description: >-
         The payload of the Socket.IO event `alert`. `title` and `body` are the push text.
       type: object
-      required: [incidentId, revision, threatLevel, title, body]
+      required: [incidentId, revision, status, threatLevel, title, body]
       properties:
         incidentId: { $ref: '#/components/schemas/Uuid' }
         revision: { $ref: '#/components/schemas/Revision' }
+        status: { $ref: '#/components/schemas/IncidentStatus' }
         threatLevel: { $ref: '#/components/schemas/Level' }
         title: { type: string }
         body: { type: string }
