@@ -4,19 +4,19 @@ import express, { type Express, type RequestHandler } from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 import type { AppContext } from './context.js';
-import { createAccountRouter } from './features/accounts/routes.js';
+import { addAccountRoutes } from './features/accounts/routes.js';
 import { createSessionLoader, securityHandlers } from './features/auth/access.js';
-import { createAuthRouter } from './features/auth/routes.js';
-import { createHealthRouter } from './features/health/routes.js';
-import { createAlertRouter } from './features/alerts/routes.js';
-import { createDestinationRouter } from './features/destinations/routes.js';
-import { createIncidentRouter } from './features/incidents/routes.js';
-import { createLocationRouter } from './features/locations/routes.js';
-import { createPasswordResetRouter } from './features/password-reset/routes.js';
-import { createProfileRouter } from './features/profiles/routes.js';
-import { createPushRouter } from './features/push/routes.js';
-import { createSsoRouter } from './features/sso/routes.js';
-import { createTripRouter } from './features/trips/routes.js';
+import { addAuthRoutes } from './features/auth/routes.js';
+import { addHealthRoutes } from './features/health/routes.js';
+import { addAlertRoutes } from './features/alerts/routes.js';
+import { addDestinationRoutes } from './features/destinations/routes.js';
+import { addIncidentRoutes } from './features/incidents/routes.js';
+import { addLocationRoutes } from './features/locations/routes.js';
+import { addPasswordResetRoutes } from './features/password-reset/routes.js';
+import { addProfileRoutes } from './features/profiles/routes.js';
+import { addPushRoutes } from './features/push/routes.js';
+import { addSsoRoutes } from './features/sso/routes.js';
+import { addTripRoutes } from './features/trips/routes.js';
 import { createErrorHandler } from './http/error-handler.js';
 import { ApiError } from './http/errors.js';
 import { createRequestLog } from './http/request-log.js';
@@ -54,20 +54,22 @@ export function createApp(context: AppContext, options: AppOptions = {}): Expres
     }),
   );
 
-  app.use(
-    createHealthRouter(context),
-    createAuthRouter(context),
-    createAccountRouter(context),
-    createAlertRouter(context),
-    createDestinationRouter(context),
-    createIncidentRouter(context),
-    createLocationRouter(context),
-    createPasswordResetRouter(context),
-    createProfileRouter(context),
-    createPushRouter(context),
-    createSsoRouter(context),
-    createTripRouter(context),
-  );
+  // One router, because each router that has no matching route costs a turn of the event loop.
+  const router = express.Router();
+  addHealthRoutes(router, context);
+  addAuthRoutes(router, context);
+  addAccountRoutes(router, context);
+  addAlertRoutes(router, context);
+  addDestinationRoutes(router, context);
+  addIncidentRoutes(router, context);
+  addLocationRoutes(router, context);
+  addPasswordResetRoutes(router, context);
+  addProfileRoutes(router, context);
+  addPushRoutes(router, context);
+  addSsoRoutes(router, context);
+  addTripRoutes(router, context);
+  app.use(router);
+
   app.use((_request, _response, next) => next(new ApiError('not_found')));
   app.use(createErrorHandler(context.logger));
   return app;

@@ -11,6 +11,7 @@ import { startLiveChannel } from './features/live/channel.js';
 import { createMetricsApp } from './features/metrics/app.js';
 import { createMetrics, type Metrics } from './features/metrics/metrics.js';
 import type { PushGateway } from './features/push/gateway.js';
+import { createExpressServer } from './http/express-server.js';
 import { startWorkers } from './jobs/workers.js';
 import { OperatorError } from './operator-error.js';
 import { defineWorkerPools } from './worker-pools.js';
@@ -45,7 +46,7 @@ export async function startServer({ config, logger, pushGateway, ...appOptions }
   const metrics = createMetrics(context.database);
   const metricsListener = await startMetricsListener(context, metrics);
 
-  const httpServer = createServer(runsApi ? createApp(context, appOptions) : undefined);
+  const httpServer = runsApi ? createExpressServer(createApp(context, appOptions)) : createServer();
   const liveChannel = await startLiveChannel(context, httpServer);
   const port = runsApi ? await bindServer(httpServer, config.HOST, config.PORT) : undefined;
 

@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type { Account, UpdateAccountData } from '../../http/generated/types.gen.js';
 import type { ApiRequest } from '../../http/types.js';
@@ -20,9 +20,7 @@ function buildAccount(session: LiveSession): Account {
   };
 }
 
-export function createAccountRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addAccountRoutes(router: Router, { database }: AppContext): void {
   router.get('/me', (request, response: Response<Account>) => {
     response.json(buildAccount(getSession(request)));
   });
@@ -36,6 +34,4 @@ export function createAccountRouter({ database }: AppContext): Router {
       response.json(buildAccount({ ...session, pushEnabled }));
     },
   );
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   AlertPage,
@@ -9,9 +9,7 @@ import type { ApiRequest } from '../../http/types.js';
 import { getSession } from '../auth/access.js';
 import { listAlerts, markAlertRead } from './queries.js';
 
-export function createAlertRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addAlertRoutes(router: Router, { database }: AppContext): void {
   router.get(
     '/alerts',
     async (request: ApiRequest<ListAlertsData>, response: Response<AlertPage>) => {
@@ -24,6 +22,4 @@ export function createAlertRouter({ database }: AppContext): Router {
     await markAlertRead(database, key, request.body?.revision);
     response.status(204).end();
   });
-
-  return router;
 }

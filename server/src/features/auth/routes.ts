@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../http/errors.js';
 import type { LoginData, Session } from '../../http/generated/types.gen.js';
@@ -9,8 +9,7 @@ import { verifyPassword } from './passwords.js';
 import { createSession, revokeSession } from './sessions.js';
 import { createSignInLimit } from './sign-in-limit.js';
 
-export function createAuthRouter({ database, pool }: AppContext): Router {
-  const router = Router();
+export function addAuthRoutes(router: Router, { database, pool }: AppContext): void {
   const signInLimit = createSignInLimit(pool);
 
   router.post(
@@ -35,6 +34,4 @@ export function createAuthRouter({ database, pool }: AppContext): Router {
     if (token) await revokeSession(database, token);
     response.status(204).end();
   });
-
-  return router;
 }

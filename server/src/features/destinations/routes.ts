@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   City,
@@ -16,9 +16,7 @@ import { getSession } from '../auth/access.js';
 import { updateContent } from './content-edits.js';
 import { getCity, getCountry, listCities, listContentReviews, listCountries } from './queries.js';
 
-export function createDestinationRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addDestinationRoutes(router: Router, { database }: AppContext): void {
   router.get('/countries', async (_request, response: Response<CountryList>) => {
     response.json({ items: await listCountries(database) });
   });
@@ -48,6 +46,4 @@ export function createDestinationRouter({ database }: AppContext): Router {
   router.get('/content/reviews', async (_request, response: Response<ContentReviewList>) => {
     response.json({ items: await listContentReviews(database) });
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../http/errors.js';
 import type { Health } from '../../http/generated/types.gen.js';
 
-export function createHealthRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addHealthRoutes(router: Router, { database }: AppContext): void {
   router.get('/health', async (_request, response: Response<Health>) => {
     try {
       await sql`select 1`.execute(database);
@@ -15,6 +13,4 @@ export function createHealthRouter({ database }: AppContext): Router {
     }
     response.json({ status: 'ok' });
   });
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   AnalystIncidentPage,
@@ -21,9 +21,7 @@ import { previewIncident } from './preview.js';
 import { getIncident, listIncidents, listNearbyIncidents } from './queries.js';
 import { createIncident, deleteDraft, updateIncident } from './service.js';
 
-export function createIncidentRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addIncidentRoutes(router: Router, { database }: AppContext): void {
   router.get(
     '/incidents',
     async (request: ApiRequest<ListIncidentsData>, response: Response<IncidentList>) => {
@@ -85,6 +83,4 @@ export function createIncidentRouter({ database }: AppContext): Router {
       response.json(await listAnalystIncidents(database, request.query));
     },
   );
-
-  return router;
 }

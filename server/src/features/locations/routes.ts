@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   LookUpPointData,
@@ -12,9 +12,7 @@ import { describePoint } from './geocoding.js';
 import { deleteOrphanedLocation, deleteSessionLocation } from './queries.js';
 import { updateLocation } from './service.js';
 
-export function createLocationRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addLocationRoutes(router: Router, { database }: AppContext): void {
   router.put(
     '/location',
     async (request: ApiRequest<UpdateLocationData>, response: Response<StoredLocation>) => {
@@ -35,6 +33,4 @@ export function createLocationRouter({ database }: AppContext): Router {
       response.json(await describePoint(database, request.body));
     },
   );
-
-  return router;
 }

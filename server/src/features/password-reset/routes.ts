@@ -1,4 +1,4 @@
-import { Router, type RequestHandler, type Response } from 'express';
+import type { RequestHandler, Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../http/errors.js';
 import type {
@@ -17,8 +17,7 @@ import { resetPassword } from './service.js';
 
 const WINDOW_SECONDS = 60 * 60;
 
-export function createPasswordResetRouter({ database, pool }: AppContext): Router {
-  const router = Router();
+export function addPasswordResetRoutes(router: Router, { database, pool }: AppContext): void {
   const createLimit = (name: string, maxCount: number) =>
     createRateLimit(pool, { name, maxCount, windowSeconds: WINDOW_SECONDS });
   const addressLimit = createLimit('forgot-address', 200);
@@ -66,6 +65,4 @@ export function createPasswordResetRouter({ database, pool }: AppContext): Route
       response.status(204).end();
     },
   );
-
-  return router;
 }

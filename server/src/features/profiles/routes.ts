@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   CreateProfileData,
@@ -19,9 +19,7 @@ import {
   updateProfile,
 } from './service.js';
 
-export function createProfileRouter({ database }: AppContext): Router {
-  const router = Router();
-
+export function addProfileRoutes(router: Router, { database }: AppContext): void {
   router.get('/profiles', async (request, response: Response<ProfileList>) => {
     response.json(await listProfiles(database, getSession(request).userId));
   });
@@ -55,6 +53,4 @@ export function createProfileRouter({ database }: AppContext): Router {
     await deleteProfile(database, { id: request.params.id, userId });
     response.status(204).end();
   });
-
-  return router;
 }

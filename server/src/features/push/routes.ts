@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   DeliveryReport,
@@ -14,9 +14,8 @@ import { deleteDevice, deleteSessionDevices, registerDevice } from './devices.js
 import { getDeliveryReport } from './report.js';
 import { sendTestPush } from './test-push.js';
 
-export function createPushRouter(context: AppContext): Router {
+export function addPushRoutes(router: Router, context: AppContext): void {
   const { database, pool } = context;
-  const router = Router();
   const testPushLimit = createRateLimit(pool, {
     name: 'push-test',
     maxCount: 5,
@@ -48,6 +47,4 @@ export function createPushRouter(context: AppContext): Router {
       response.json(await getDeliveryReport(database, request.params.id));
     },
   );
-
-  return router;
 }

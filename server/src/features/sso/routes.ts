@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Response, Router } from 'express';
 import type { AppContext } from '../../context.js';
 import type {
   ExchangeSsoCodeData,
@@ -10,8 +10,7 @@ import { createRateLimit } from '../../http/rate-limit.js';
 import type { ApiRequest } from '../../http/types.js';
 import { exchangeSsoCode, startSso } from './service.js';
 
-export function createSsoRouter(context: AppContext): Router {
-  const router = Router();
+export function addSsoRoutes(router: Router, context: AppContext): void {
   // A sign-in takes two requests, and a whole office shares one IP address.
   const addressLimit = createRateLimit(context.pool, {
     name: 'sso-address',
@@ -34,6 +33,4 @@ export function createSsoRouter(context: AppContext): Router {
       response.json({ token: await exchangeSsoCode(context, request.body) });
     },
   );
-
-  return router;
 }
