@@ -41,18 +41,19 @@ export async function insertDeliveries(
   { incidentId, revision }: RevisionKey,
   attempts: PushAttempt[],
 ): Promise<void> {
-  const outcomes = attempts.filter(({ result }) => result.status !== 'retryable');
+  const outcomes = attempts
+    .filter(({ result }) => result.status !== 'retryable')
+    .map(({ userId, deviceId, result }) =>
+      result.status === 'sent'
+        ? { userId, deviceId, sentAt: result.sentAt }
+        : { userId, deviceId, reason: result.reason },
+    );
   if (outcomes.length === 0) return;
 
-  const userIds = outcomes.map(({ userId }) => userId);
-  const deviceIds = outcomes.map(({ deviceId }) => deviceId);
-  const sentTimes = outcomes.map(({ result }) => (result.status === 'sent' ? result.sentAt : null));
-  const reasons = outcomes.map(({ result }) => (result.status === 'sent' ? null : result.reason));
   await sql`
     insert into push_deliveries (incident_id, revision, user_id, device_id, sent_at, failure_reason)
     select ${incidentId}, ${revision}, *
-    from unnest(
-      ${userIds}::uuid[], ${deviceIds}::uuid[], ${sentTimes}::timestamptz[], ${reasons}::text[]
-    )
+    from json_to_recordset(${JSON.stringify(outcomes)})
+      as outcomes("userId" uuid, "deviceId" uuid, "sentAt" timestamptz, reason text)
     on conflict do nothing`.execute(database);
 }
