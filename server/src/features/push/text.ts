@@ -11,8 +11,9 @@ interface PushTextSource {
 
 const LEVEL_NAMES = ['Low', 'Moderate', 'Medium', 'High', 'Extreme'];
 
-/** Keeps a payload with the longest title and device token under the providers' 4,096 bytes. */
-const MAX_BODY_BYTE_COUNT = 800;
+// An FCM payload holds the text twice, and must fit in 4,096 bytes with the longest device token.
+const MAX_TITLE_BYTE_COUNT = 500;
+const MAX_BODY_BYTE_COUNT = 750;
 
 const graphemeSegmenter = new Intl.Segmenter();
 
@@ -20,11 +21,11 @@ function countJsonBytes(text: string): number {
   return Buffer.byteLength(JSON.stringify(text)) - '""'.length;
 }
 
-function truncateBody(body: string): string {
+function truncateText(text: string, maxByteCount: number): string {
   let byteCount = 0;
-  for (const { segment, index } of graphemeSegmenter.segment(body)) {
+  for (const { segment, index } of graphemeSegmenter.segment(text)) {
     byteCount += countJsonBytes(segment);
-    if (byteCount > MAX_BODY_BYTE_COUNT) return `${body.slice(0, index)}…`;
+    if (byteCount > maxByteCount) return `${text.slice(0, index)}…`;
   }
   return body;
 }
@@ -38,5 +39,8 @@ export function buildPushText(incident: PushTextSource): PushText {
       : { title: `Closed: ${title}`, body: `${locationLabel}. This incident is resolved.` };
   }
   const prefix = status === 'updated' ? 'Update' : LEVEL_NAMES[threatLevel - 1];
-  return { title: `${prefix}: ${title}`, body: truncateBody(`${locationLabel}. ${advice}`) };
+  return {
+    title: truncateText(`${prefix}: ${title}`, MAX_TITLE_BYTE_COUNT),
+    body: truncateText(`${locationLabel}. ${advice}`, MAX_BODY_BYTE_COUNT),
+  };
 }
