@@ -5,8 +5,9 @@ export const TEST_PUSH_DATA = {
   incidentId: 'incident-id',
   userId: 'user-id',
   revision: 2,
+  status: 'updated',
   threatLevel: 4,
-};
+} as const;
 
 export function buildPushMessage(overrides: Partial<PushMessage> = {}): PushMessage {
   return {

@@ -40,8 +40,8 @@ async function storeRevision(
     return userIds;
   });
 
-  const { incidentId, revision, threatLevel } = published;
-  const event = { incidentId, revision, threatLevel, ...buildPushText(published) };
+  const { incidentId, revision, status, threatLevel } = published;
+  const event = { incidentId, revision, status, threatLevel, ...buildPushText(published) };
   liveChannel.emitAlert(alertedUserIds, event);
 }
 

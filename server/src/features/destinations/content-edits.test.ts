@@ -101,6 +101,15 @@ it('marks a confirmed section as reviewed and keeps its text', async () => {
   });
 });
 
+it("reports that a country's level is an analyst's", async () => {
+  const original = await getCountry(server.database, 'UY');
+
+  await editTestContent(analyst, { countryCode: 'UY', riskLevel: 4 });
+
+  expect(original.hasAnalystLevel).toBe(false);
+  expect((await getCountry(server.database, 'UY')).hasAnalystLevel).toBe(true);
+});
+
 it("moves a city with its country's level", async () => {
   await editTestContent(analyst, { countryCode: 'AT', riskLevel: 4 });
 

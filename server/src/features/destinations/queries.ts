@@ -41,7 +41,7 @@ const PAGE_COLUMNS = [
   'sectionProvenance',
 ] as const;
 
-const hasAnalystLevel = sql<boolean>`cities.analyst_content ? 'level'`;
+const hasAnalystLevel = sql<boolean>`analyst_content ? 'level'`;
 
 export async function listCountries(database: Database): Promise<CountrySummary[]> {
   const countries = await database
@@ -87,6 +87,7 @@ const queryCountry = prepareQuery((database, parameter: ParameterFactory<{ code:
       ...PAGE_COLUMNS,
       'emergencyNumbers',
       'advisorySummaries as advisories',
+      hasAnalystLevel.as('hasAnalystLevel'),
       cities.$asScalar().$notNull().as('cities'),
       incidentCount.$asScalar().$notNull().as('activeIncidentCount'),
       latestIncidents.$asScalar().$notNull().as('activeIncidents'),

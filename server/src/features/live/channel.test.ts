@@ -41,6 +41,7 @@ it('delivers an alert that a separate worker stored', async () => {
     {
       incidentId: incident.id,
       revision: 1,
+      status: 'published',
       threatLevel: 4,
       title: 'High: Protest blocks roads',
       body: 'Nairobi, Kenya. Avoid the centre.',

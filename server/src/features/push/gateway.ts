@@ -1,10 +1,11 @@
-import type { DevicePlatform, PushText } from '../../http/generated/types.gen.js';
+import type { DevicePlatform, IncidentStatus, PushText } from '../../http/generated/types.gen.js';
 
 interface AlertPushData {
   alertId: string;
   incidentId: string;
   userId: string;
   revision: number;
+  status: IncidentStatus;
   threatLevel: number;
 }
 

@@ -43,6 +43,7 @@ it('names the alert, incident and recipient in the push', async () => {
         incidentId: incident.id,
         userId: traveller.id,
         revision: 1,
+        status: 'published',
         threatLevel: 4,
       },
       sentAt: expect.any(Date),

@@ -33,7 +33,7 @@ async function attemptPushes(
   const { title, body } = buildPushText(published);
   return Promise.all(
     deliveries.map(({ deviceId, token, userId, alertId }) => {
-      const data = { alertId, incidentId, userId, revision, threatLevel };
+      const data = { alertId, incidentId, userId, revision, status: published.status, threatLevel };
       return attemptPush(pushGateway, deviceId, { token, platform, title, body, data });
     }),
   );
