@@ -27,7 +27,7 @@ function truncateText(text: string, maxByteCount: number): string {
     byteCount += countJsonBytes(segment);
     if (byteCount > maxByteCount) return `${text.slice(0, index)}…`;
   }
-  return body;
+  return text;
 }
 
 /** A closure omits the advice, so that an all-clear never reads as a new threat. */
