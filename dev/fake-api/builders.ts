@@ -10,7 +10,7 @@ import type {
 
 const DEFAULT_TIME = '2027-03-14T06:12:00.000Z';
 
-export type AccountOverrides = { [Key in keyof Account]?: Partial<Account[Key]> };
+type AccountOverrides = { [Key in keyof Account]?: Partial<Account[Key]> };
 
 export function buildAccount({ user, organisation, entitlements }: AccountOverrides = {}): Account {
   return {

@@ -4,7 +4,7 @@ import { baseQuery } from './baseQuery';
 /** Each feature adds its operations in its own endpoints.ts. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Account', 'Alerts', 'Destinations', 'Incidents', 'Location', 'Profiles'],
+  tagTypes: ['Account', 'Alerts', 'Destinations', 'Incidents', 'Location', 'Profiles', 'Trips'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

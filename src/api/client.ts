@@ -20,7 +20,7 @@ export interface ApiReply {
   etag?: string;
 }
 
-export type ApiResult = ApiReply | { error: ApiError };
+type ApiResult = ApiReply | { error: ApiError };
 
 /** A reply that is not the server's JSON, such as a hotel portal's page, counts as unreachable. */
 function parseResponse(response: AxiosResponse<unknown>, schema?: v.GenericSchema): ApiResult {

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, useTheme, type Theme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,15 +11,19 @@ function getVariantColors({ colors, tones }: Theme) {
     link: { fill: 'transparent', text: colors.primary },
     emergency: { fill: colors.emergency, text: colors.onEmergency },
     danger: tones.danger,
+    success: tones.success,
   };
 }
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** Omit it to show a completed action, which is then plain text in a button's shape. */
+  onPress?: () => void;
   icon?: IconName;
   variant?: keyof ReturnType<typeof getVariantColors>;
   isCompact?: boolean;
+  /** Takes a share of the free width in a wrapping Row. */
+  isFlexible?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -34,27 +38,24 @@ export function Button({
   icon,
   variant = 'filled',
   isCompact = variant === 'link',
+  isFlexible = false,
   isBusy = false,
   isDisabled = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
   const { fill, text } = getVariantColors(useTheme())[variant];
-  return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      aria-busy={isBusy}
-      disabled={isBusy || isDisabled}
-      onPress={onPress}
-      style={[
-        styles.button,
-        isCompact && styles.compact,
-        variant === 'link' && styles.link,
-        isDisabled && styles.disabled,
-        { backgroundColor: fill },
-        style,
-      ]}
-    >
+  const buttonStyle = [
+    styles.button,
+    isCompact && styles.compact,
+    isFlexible && styles.flexible,
+    variant === 'link' && styles.link,
+    isDisabled && styles.disabled,
+    { backgroundColor: fill },
+    style,
+  ];
+  const content = (
+    <>
       {isBusy && <ActivityIndicator aria-hidden color={text} />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 20} color={text} />}
       <Text
@@ -65,6 +66,19 @@ export function Button({
       >
         {label}
       </Text>
+    </>
+  );
+
+  if (!onPress) return <View style={buttonStyle}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={onPress}
+      style={buttonStyle}
+    >
+      {content}
     </Touchable>
   );
 }
@@ -81,6 +95,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
+  flexible: { flexGrow: 1, maxWidth: '100%' },
   link: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, fontSize: 16 },

@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmOptions {
+export interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;

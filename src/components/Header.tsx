@@ -7,14 +7,30 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-export function MenuButton({ isFloating }: { isFloating?: boolean }) {
+function MenuButton({ isFloating }: { isFloating?: boolean }) {
   const { openPanel } = useSidePanel();
   return <IconButton icon="menu" label="Open menu" isFloating={isFloating} onPress={openPanel} />;
 }
 
-interface HeaderProps {
+const BACK_BUTTONS = {
+  back: { icon: 'arrow-left', label: 'Go back' },
+  close: { icon: 'close', label: 'Close form' },
+} as const;
+
+interface NavigationButtonProps {
   /** `menu` for a screen of the side panel, `back` for a detail screen, `close` for a form. */
-  leading: 'menu' | 'back' | 'close';
+  kind: 'menu' | 'back' | 'close';
+  isFloating?: boolean;
+}
+
+export function NavigationButton({ kind, isFloating }: NavigationButtonProps) {
+  const navigation = useNavigation();
+  if (kind === 'menu') return <MenuButton isFloating={isFloating} />;
+  return <IconButton {...BACK_BUTTONS[kind]} isFloating={isFloating} onPress={navigation.goBack} />;
+}
+
+interface HeaderProps {
+  leading: NavigationButtonProps['kind'];
   title?: ReactNode;
   trailing?: ReactNode;
   /** Controls that stay fixed under the title, such as a filter. */
@@ -22,17 +38,10 @@ interface HeaderProps {
 }
 
 export function Header({ leading, title, trailing, children }: HeaderProps) {
-  const navigation = useNavigation();
   return (
     <Column gap={spacing.cardGap} style={styles.header}>
       <Row gap={12}>
-        {leading === 'menu' && <MenuButton />}
-        {leading === 'back' && (
-          <IconButton icon="arrow-left" label="Go back" onPress={navigation.goBack} />
-        )}
-        {leading === 'close' && (
-          <IconButton icon="close" label="Close form" onPress={navigation.goBack} />
-        )}
+        <NavigationButton kind={leading} />
         <Column flex={1}>
           {typeof title === 'string' ? (
             <Text

@@ -17,6 +17,10 @@ export function Icon({ name, size = 22, color }: IconProps) {
   );
 }
 
+export function Chevron() {
+  return <Icon name="chevron-right" color={useTheme().colors.outline} />;
+}
+
 /** A coloured icon on a pale tile of the same hue. */
 export function IconTile({ name, tone = 'primary' }: { name: IconName; tone?: Tone }) {
   const { fill, text } = useTheme().tones[tone];

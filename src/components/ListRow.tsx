@@ -1,25 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   /** Defaults to a chevron when the row is tappable. */
   trailing?: ReactNode;
+  /** Drops the vertical padding, for a row outside a ListCard. */
+  isCompact?: boolean;
   onPress?: () => void;
 }
 
-export function Chevron() {
-  return <Icon name="chevron-right" color={useTheme().colors.outline} />;
-}
-
-export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, subtitle, leading, trailing, isCompact, onPress }: ListRowProps) {
+  const rowStyle = [styles.row, !isCompact && styles.padded];
   const content = (
     <>
       {leading}
@@ -31,14 +29,15 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRow
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  padded: { minHeight: 64, paddingVertical: 10 },
 });

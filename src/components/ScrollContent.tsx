@@ -1,40 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
-import { useBottomInset } from '../navigation/TabBar';
-import { spacing, useTheme } from '../theme';
-
-type RefreshHandler = () => PromiseLike<unknown>;
-
-/** The padding, keyboard handling and pull to refresh of a screen's ScrollView or FlashList. */
-export function useScrollProps(onRefresh?: RefreshHandler) {
-  const { colors } = useTheme();
-  const bottomInset = useBottomInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await onRefresh?.();
-    setIsRefreshing(false);
-  }
-
-  return {
-    keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'interactive',
-    contentContainerStyle: {
-      paddingHorizontal: spacing.gutter,
-      paddingBottom: bottomInset + spacing.gutter,
-    },
-    refreshControl: onRefresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
-        tintColor={colors.primary}
-        colors={[colors.primary]}
-        progressBackgroundColor={colors.surface}
-      />
-    ),
-  } satisfies ScrollViewProps;
-}
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { spacing } from '../theme';
+import { useScrollProps, type RefreshHandler } from './useScrollProps';
 
 interface ScrollContentProps {
   onRefresh?: RefreshHandler;

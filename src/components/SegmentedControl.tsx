@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, useTheme } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, floatingShadow, MIN_TOUCH_SIZE, radii, useTheme } from '../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,12 +8,15 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** `outlined` is for a card or a sheet, whose colour hides the track. `floating` is for the map. */
+  variant?: 'outlined' | 'floating';
 }
 
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  variant,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
   return (
@@ -21,7 +24,11 @@ export function SegmentedControl<Value extends string>({
       role="tablist"
       gap={0}
       align="stretch"
-      style={[styles.track, { backgroundColor: colors.surface }]}
+      style={[
+        styles.track,
+        variant && styles[variant],
+        { backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -50,6 +57,8 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: radii.control + 2 },
+  outlined: { borderWidth: 1, borderRadius: radii.control + 3 },
+  floating: { ...floatingShadow, flex: 1 },
   segment: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-export interface Toast {
+interface Toast {
   title: string;
   message?: string;
   /** Shown before the text, usually an IconTile. */

@@ -11,6 +11,7 @@ export function formatDistance(distanceKm: number): string {
   return distanceKm < 1 ? 'Under 1 km' : `${formatNumber(Math.round(distanceKm))} km`;
 }
 
-export function formatCoordinates({ lat, lon }: { lat: number; lon: number }): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+/** For example, "Kenya, Rwanda and Uganda". Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }

@@ -1,4 +1,5 @@
 import { utc } from '@date-fns/utc';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
@@ -53,4 +54,9 @@ export function formatRecentTime(time: string, timeZone: string, now: Date): str
 /** Formats a YYYY-MM-DD value, which no time zone shifts. */
 export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
   return format(new Date(date), pattern, { in: utc });
+}
+
+/** Both arguments are YYYY-MM-DD values. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(endDate, startDate, { in: utc });
 }

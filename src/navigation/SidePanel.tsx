@@ -11,13 +11,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useRequiredContext } from '../hooks/useRequiredContext';
-import { radii, useTheme } from '../theme';
+import { FLING_SECONDS, radii, useTheme } from '../theme';
 
 const MAX_PANEL_WIDTH = 320;
 const EDGE_WIDTH = 28;
 const SWIPE_THRESHOLD = 12;
-/** A released swipe settles where its velocity would carry it in this time. */
-const FLING_SECONDS = 0.2;
 
 const SidePanelContext = createContext<{ openPanel(): void; closePanel(): void } | null>(null);
 

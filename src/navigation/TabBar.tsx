@@ -5,11 +5,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { floatingShadow, MIN_TOUCH_SIZE, radii, useTheme } from '../theme';
 
 const BAR_HEIGHT = 66;
@@ -35,7 +36,7 @@ export function createTabOptions(title: string, icon: IconName): BottomTabNaviga
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const maxWidth = state.routes.length * MAX_TAB_WIDTH;
-  const isNarrow = useWindowDimensions().width / state.routes.length < NARROW_TAB_WIDTH;
+  const isNarrow = useIsNarrowWindow(state.routes.length * NARROW_TAB_WIDTH);
 
   return (
     <LinearGradient

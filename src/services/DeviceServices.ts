@@ -6,7 +6,7 @@ import type { MapSurfaceProps } from './map';
 import type { NotificationService } from './notifications';
 import type { SsoBrowser } from './ssoBrowser';
 
-export type TokenKey = 'sessionToken' | 'tokensToRevoke';
+type TokenKey = 'sessionToken' | 'tokensToRevoke';
 
 export interface TokenStorage {
   getItem(key: TokenKey): Promise<string | null>;

@@ -3,7 +3,7 @@ import type { SsoAuthorization } from '../api/generated/types.gen';
 export type RedirectParams = Record<string, string | undefined>;
 
 /** One single sign-on attempt, with its own PKCE pair. */
-export interface SsoAttempt {
+interface SsoAttempt {
   redirectUri: string;
   codeVerifier: string;
   codeChallenge: string;

@@ -1,5 +1,5 @@
 /** A pale fill and the text or icon colour that reads on it. */
-export interface ToneColors {
+interface ToneColors {
   fill: string;
   text: string;
 }

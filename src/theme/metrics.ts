@@ -9,3 +9,6 @@ export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 /** Only for what floats: the tab bar, sheets, map buttons and the toast. */
 export const floatingShadow = { boxShadow: '0 6px 20px rgba(16, 20, 27, 0.16)' };
+
+/** A released drag settles where its velocity would carry it in this time. */
+export const FLING_SECONDS = 0.2;

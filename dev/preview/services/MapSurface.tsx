@@ -2,6 +2,7 @@ import { geoCircle } from 'd3-geo';
 import { useEffect, useMemo, useState, type MouseEvent, type PointerEvent } from 'react';
 import { View } from 'react-native';
 import { PositionDot } from '../../../src/features/map/components/Pins';
+import { KM_PER_DEGREE } from '../../../src/features/map/regions';
 import type { MapMarker, MapRegion, MapSurfaceProps } from '../../../src/services/map';
 import { useTheme } from '../../../src/theme';
 import { useMapColors } from '../../../src/theme/mapColors';
@@ -17,7 +18,6 @@ import {
   type Size,
 } from './mapProjection';
 
-const KM_PER_DEGREE = 111.2;
 const MIN_SCALE = 0.4;
 
 function Marker({ marker, camera }: { marker: Omit<MapMarker, 'key'>; camera: Camera }) {

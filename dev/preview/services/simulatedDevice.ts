@@ -1,7 +1,7 @@
 import type { Permission, PermissionService } from '../../../src/services/permission';
 
 /** The phone's state, which preview.html and the end-to-end tests set in localStorage. */
-export interface SimulatedDevice {
+interface SimulatedDevice {
   /** "lat,lon", or "none" for a phone with no fix. */
   position: string;
   locationPermission: Permission['status'];

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeLevel, getLevelName, LEVELS } from '../../format/levels';
-import { radii, useTheme } from '../../theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { MIN_TOUCH_SIZE, radii, useTheme } from '../../theme';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -16,7 +17,7 @@ interface LevelPickerProps {
 
 export function LevelPicker({ label, value, onChange }: LevelPickerProps) {
   const { colors, getLevelColors } = useTheme();
-  const flexBasis = useWindowDimensions().width < MIN_WIDTH_FOR_EQUAL_OPTIONS ? 'auto' : 0;
+  const flexBasis = useIsNarrowWindow(MIN_WIDTH_FOR_EQUAL_OPTIONS) ? 'auto' : 0;
   const selectionRing = {
     boxShadow: `0 0 0 1.5px ${colors.background}, 0 0 0 3.5px ${colors.text}`,
   };
@@ -56,7 +57,7 @@ export function LevelPicker({ label, value, onChange }: LevelPickerProps) {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    minWidth: 44,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 58,
     borderRadius: radii.control,
     alignItems: 'center',

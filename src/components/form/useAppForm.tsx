@@ -2,6 +2,7 @@ import {
   createFormHook,
   createFormHookContexts,
   type AnyFieldApi,
+  type AnyFormApi,
   type StandardSchemaV1Issue,
 } from '@tanstack/react-form';
 import { Button, type ButtonProps } from '../Button';
@@ -16,6 +17,11 @@ const { fieldContext, formContext, useFieldContext, useFormContext } = createFor
 export function getFieldError(field: AnyFieldApi): string | undefined {
   const [issue] = field.state.meta.errors as (StandardSchemaV1Issue | undefined)[];
   return issue?.message;
+}
+
+/** Sets every field at once, and clears their errors. */
+export function replaceFormValues(form: AnyFormApi, values: object): void {
+  form.reset(values, { keepDefaultValues: true });
 }
 
 function TextField({ hint, ...props }: InputProps & { hint?: string }) {

@@ -1,30 +1,19 @@
 import type { ReactNode } from 'react';
 import { selectFetchTime } from '../../api/cacheIndex';
-import { describeError, getErrorCode, isUnreachable } from '../../api/errors';
+import { describeError, isUnreachable } from '../../api/errors';
 import { formatLocalTime } from '../../format/time';
 import { useAppSelector, useIsOnline, useTimeZone } from '../../store/hooks';
 import { Banner } from '../Banner';
 import { EmptyState } from './EmptyState';
-
-/** The part of an RTK Query hook's result that these components read. */
-export interface QueryStatus {
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
+import { buildRetryAction, useIsQueryOffline, type QueryStatus } from './queryStatus';
 
 /** Stands in for content that has no data yet: a skeleton, "Not available offline", or an error. */
 export function QueryFallback({ query, skeleton }: { query: QueryStatus; skeleton: ReactNode }) {
-  const isOnline = useIsOnline();
+  const isOffline = useIsQueryOffline(query);
   if (!query.error) return skeleton;
 
-  const action = {
-    label: 'Retry',
-    icon: 'refresh',
-    isBusy: query.isFetching,
-    onPress: query.refetch,
-  } as const;
-  if (!isOnline || getErrorCode(query.error) === 'unreachable') {
+  const action = buildRetryAction(query);
+  if (isOffline) {
     return (
       <EmptyState
         icon="cloud-off-outline"
@@ -47,7 +36,7 @@ export function QueryFallback({ query, skeleton }: { query: QueryStatus; skeleto
 interface StaleDataBannerProps {
   query: QueryStatus;
   /** The content's own time, or the result of `useFetchTime`. */
-  updatedAt: string | undefined;
+  updatedAt?: string;
 }
 
 /** Stands above content whose refresh failed. Renders nothing otherwise. */

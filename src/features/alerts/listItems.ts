@@ -1,14 +1,13 @@
 import { utc } from '@date-fns/utc';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { Alert } from '../../api/generated/types.gen';
-import { formatDate, getLocalDate } from '../../format/time';
+import { countDaysBetween, formatDate, getLocalDate } from '../../format/time';
 
 /** A string is a day heading. */
 export type AlertListItem = string | Alert;
 
 function formatDayHeading(date: string, today: string): string {
-  const dayCount = differenceInCalendarDays(today, date, { in: utc });
+  const dayCount = countDaysBetween(date, today);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
   return formatDate(date, isSameYear(today, date, { in: utc }) ? 'EEEE d MMMM' : 'd MMMM yyyy');

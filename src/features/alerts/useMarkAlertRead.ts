@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { useAppDispatch } from '../../store/hooks';
 import { alertOpened, type AlertReadState } from './alertReads';
 import { useIsAlertUnread } from './useIsAlertUnread';
-import { useIsInForeground } from './useIsInForeground';
 
 /** Marks `alert` read while the screen is visible. An update to a hidden screen stays unread. */
 export function useMarkAlertRead(alert: AlertReadState | null): void {

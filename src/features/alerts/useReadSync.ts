@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { getErrorCode } from '../../api/errors';
+import { retryUntilSuccess } from '../../api/retry';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../store/hooks';
 import { readSent, selectNextUnsentRead } from './alertReads';
 import { alertsApi } from './endpoints';
-import { retryUntilSuccess } from './retry';
 
 /** Sends the phone's reads to the server, one at a time, whenever there is a connection. */
 export function useReadSync(): void {

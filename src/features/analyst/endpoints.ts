@@ -29,6 +29,7 @@ import {
 } from '../../api/generated/valibot.gen';
 import type { RootStackParamList } from '../../navigation/routes';
 import { getCityUrl, getCountryUrl } from '../destinations/endpoints';
+import { getIncidentUrl } from '../incidents/endpoints';
 
 const analystApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -55,7 +56,7 @@ const analystApi = api.injectEndpoints({
 
     // An editor must start from the server's current revision, so these two keep no copy.
     getCurrentIncident: build.query<Incident, string>({
-      query: (incidentId) => ({ url: `/incidents/${incidentId}`, schema: vIncident }),
+      query: (incidentId) => ({ url: getIncidentUrl(incidentId), schema: vIncident }),
       keepUnusedDataFor: 0,
     }),
     getCurrentDestination: build.query<Country | City, RootStackParamList['ContentEditor']>({
@@ -94,7 +95,7 @@ const analystApi = api.injectEndpoints({
     }),
     updateIncident: build.mutation<Incident, IncidentPatch & { id: string }>({
       query: ({ id, ...data }) => ({
-        url: `/incidents/${id}`,
+        url: getIncidentUrl(id),
         method: 'PATCH',
         data,
         schema: vIncident,
@@ -102,7 +103,7 @@ const analystApi = api.injectEndpoints({
       invalidatesTags: ['Incidents'],
     }),
     deleteDraft: build.mutation<null, string>({
-      query: (incidentId) => ({ url: `/incidents/${incidentId}`, method: 'DELETE' }),
+      query: (incidentId) => ({ url: getIncidentUrl(incidentId), method: 'DELETE' }),
       invalidatesTags: ['Incidents'],
     }),
     updateContent: build.mutation<ContentRevision, ContentPatch>({

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorCode } from '../../api/errors';
 import type { City, Country } from '../../api/generated/types.gen';
-import { useAppForm } from '../../components/form/useAppForm';
+import { replaceFormValues, useAppForm } from '../../components/form/useAppForm';
 import { useDiscardPrompt } from '../../components/form/useDiscardPrompt';
 import { useToast } from '../../components/ToastProvider';
 import {
@@ -47,10 +47,6 @@ export function useContentEditor(initialDestination: Country | City) {
   );
   const closeAfterSave = useDiscardPrompt(hasChanges);
 
-  function replaceValues(values: ContentValues): void {
-    form.reset(values, { keepDefaultValues: true });
-  }
-
   async function rebaseForm(base: ContentValues, notice: Notice): Promise<void> {
     const currentDestination = await fetchDestination(target).unwrap();
     const versions = {
@@ -58,7 +54,7 @@ export function useContentEditor(initialDestination: Country | City) {
       local: form.state.values,
       remote: getContentValues(currentDestination),
     };
-    replaceValues(mergeContentChanges(versions));
+    replaceFormValues(form, mergeContentChanges(versions));
     setDestination(currentDestination);
     setConflict({ ...versions, ...notice });
   }
@@ -78,7 +74,7 @@ export function useContentEditor(initialDestination: Country | City) {
     closeAfterSave();
   }
 
-  return { form, destination, conflict, error, hasChanges, replaceValues };
+  return { form, destination, conflict, error, hasChanges };
 }
 
 export type ContentFormApi = ReturnType<typeof useContentEditor>['form'];

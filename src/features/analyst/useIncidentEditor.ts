@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorCode } from '../../api/errors';
 import type { Incident, IncidentPreview } from '../../api/generated/types.gen';
-import { useAppForm } from '../../components/form/useAppForm';
+import { replaceFormValues, useAppForm } from '../../components/form/useAppForm';
 import { useDiscardPrompt } from '../../components/form/useDiscardPrompt';
 import { useToast } from '../../components/ToastProvider';
 import {
@@ -69,17 +69,13 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
     setReview({ values, preview });
   }
 
-  function replaceValues(values: IncidentValues): void {
-    form.reset(values, { keepDefaultValues: true });
-  }
-
   function rebaseForm(base: IncidentValues, incident: Incident | undefined, notice: Notice): void {
     const versions = {
       base,
       local: form.state.values,
       remote: incident ? getIncidentValues(incident) : base,
     };
-    replaceValues(mergeChanges(versions));
+    replaceFormValues(form, mergeChanges(versions));
     setBaseIncident(incident);
     setConflict({ ...versions, ...notice });
     setReview(undefined);
@@ -133,7 +129,6 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
     error,
     hasChanges,
     isPublishing,
-    replaceValues,
 
     async submitForm(action: IncidentValues['action']) {
       if (form.state.isSubmitting) return;

@@ -33,3 +33,8 @@ export const destinationsApi = api.injectEndpoints({
 
 export const { useListCountriesQuery, useListCitiesQuery, useGetCountryQuery, useGetCityQuery } =
   destinationsApi;
+
+/** The countries, for a secondary subscriber whose mounting must not refetch them. */
+export function useLoadedCountriesQuery() {
+  return useListCountriesQuery(undefined, { refetchOnMountOrArgChange: false });
+}

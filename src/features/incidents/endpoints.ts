@@ -11,7 +11,7 @@ export const NEARBY_INCIDENTS_URL = '/incidents/nearby';
 export const getIncidentListUrl = (window: IncidentWindow) => `/incidents?window=${window}`;
 export const getIncidentUrl = (incidentId: string) => `/incidents/${incidentId}`;
 
-export const incidentsApi = api.injectEndpoints({
+const incidentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listIncidents: build.query<IncidentList, IncidentWindow>({
       query: (window) => ({

@@ -5,7 +5,7 @@ import { useGetIncidentQuery } from './endpoints';
 export type IncidentDetails = IncidentContent &
   Pick<Incident, 'alert' | 'distanceKm' | 'revisions'>;
 
-function toIncidentDetails({ incident, id, revision, readAt }: Alert): IncidentDetails {
+function buildIncidentDetails({ incident, id, revision, readAt }: Alert): IncidentDetails {
   const alert = { id, revision, readAt, profileName: null };
   return { ...incident, alert, distanceKm: null, revisions: [] };
 }
@@ -17,6 +17,6 @@ export function useLatestIncident(incidentId: string) {
   const alert = alerts?.find((item) => item.incidentId === incidentId);
 
   const isAlertNewer = alert && alert.incident.revision > (query.currentData?.revision ?? 0);
-  const incident = isAlertNewer ? toIncidentDetails(alert) : query.currentData;
+  const incident = isAlertNewer ? buildIncidentDetails(alert) : query.currentData;
   return { query, incident, isAlertCopy: Boolean(isAlertNewer) };
 }

@@ -2,14 +2,8 @@ import type { Coordinates } from '../../api/generated/types.gen';
 import { selectToken } from '../../store/session';
 import type { AppThunk } from '../../store/types';
 import { deleteLocation, updateLocation } from './endpoints';
-import {
-  locationDeleted,
-  locationUploaded,
-  permissionRead,
-  positionRequested,
-  positionRequestEnded,
-  uploadStarted,
-} from './slices';
+import { permissionRead, positionRequested, positionRequestEnded } from './position';
+import { locationDeleted, locationUploaded, uploadStarted } from './serverLocation';
 import { buildUpload, isUploadDue } from './uploadRules';
 
 const POSITION_TIMEOUT_MS = 10_000;

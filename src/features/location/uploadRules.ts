@@ -1,4 +1,5 @@
 import type { Coordinates, LocationUpload } from '../../api/generated/types.gen';
+import { roundCoordinates } from '../../format/coordinates';
 
 const UPLOAD_INTERVAL_MS = 15 * 60_000;
 /** About 100 m: enough to match an alert, too coarse to name a building. */
@@ -9,10 +10,9 @@ export function isUploadDue(uploadedAtMs: number | undefined, nowMs: number): bo
   return uploadedAtMs === undefined || Math.abs(nowMs - uploadedAtMs) >= UPLOAD_INTERVAL_MS;
 }
 
-export function buildUpload({ lat, lon }: Coordinates, capturedAtMs: number): LocationUpload {
+export function buildUpload(position: Coordinates, capturedAtMs: number): LocationUpload {
   return {
-    lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
-    lon: Number(lon.toFixed(COORDINATE_DECIMAL_COUNT)),
+    ...roundCoordinates(position, COORDINATE_DECIMAL_COUNT),
     capturedAt: new Date(capturedAtMs).toISOString(),
   };
 }

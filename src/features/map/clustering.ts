@@ -26,7 +26,7 @@ export interface IncidentCluster extends ClusterSummary {
   incidentCount: number;
 }
 
-export type ClusterIndex = Supercluster<IncidentSummary, ClusterSummary>;
+type ClusterIndex = Supercluster<IncidentSummary, ClusterSummary>;
 
 export function buildClusterIndex(incidents: IncidentSummary[]): ClusterIndex {
   const index: ClusterIndex = new Supercluster({

@@ -1,17 +1,9 @@
 import { buildIncident } from '../../../dev/fake-api/builders';
-import { selectListedIncidents, sortBySeverity } from './listing';
+import { selectListedIncidents } from './listing';
 
 const KENYA = { latitude: 0, longitude: 37, latitudeDelta: 14, longitudeDelta: 10 };
 const inNairobi = buildIncident();
 const inLondon = buildIncident({ lat: 51.5, lon: -0.1 });
-
-it('sorts active incidents by level, before closed ones', () => {
-  const closed = buildIncident({ threatLevel: 5, status: 'closed' });
-  const low = buildIncident({ threatLevel: 1 });
-  const high = buildIncident({ threatLevel: 4 });
-
-  expect(sortBySeverity([closed, low, high])).toEqual([high, low, closed]);
-});
 
 it('lists only the incidents in the visible region', () => {
   const listing = selectListedIncidents([inNairobi, inLondon], KENYA);

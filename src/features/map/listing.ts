@@ -3,15 +3,6 @@ import { formatCount } from '../../format/text';
 import type { MapRegion } from '../../services/map';
 import { isInRegion } from './regions';
 
-/** Active incidents before closed ones, then the highest level. Ties keep the server's order, newest first. */
-export function sortBySeverity(incidents: IncidentSummary[]): IncidentSummary[] {
-  return [...incidents].sort(
-    (first, second) =>
-      Number(first.status === 'closed') - Number(second.status === 'closed') ||
-      second.threatLevel - first.threatLevel,
-  );
-}
-
 function createListing(incidents: IncidentSummary[], scope: string) {
   const countText =
     incidents.length === 0 ? 'No incidents' : formatCount(incidents.length, 'incident');

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../api/generated/types.gen';
 import type { MapRegion } from '../../services/map';
 
-const KM_PER_DEGREE = 111.2;
+export const KM_PER_DEGREE = 111.2;
 /** Where the Mercator projection of both map providers ends. */
 const MAX_LATITUDE = 85;
 /** Leaves room for the markers at the edges of a fitted region. */

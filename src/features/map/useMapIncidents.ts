@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import type { IncidentWindow } from '../../api/generated/types.gen';
 import { useGetIncidentQuery, useListIncidentsQuery } from '../incidents/endpoints';
-import { sortBySeverity } from './listing';
+import { sortBySeverity } from '../incidents/severity';
 
 /** The window's incidents, most severe first, and apart from them the focused one, whatever its age. */
 export function useMapIncidents(timeWindow: IncidentWindow, focusedIncidentId: string | undefined) {

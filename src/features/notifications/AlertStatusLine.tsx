@@ -10,7 +10,7 @@ import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { MIN_TOUCH_SIZE, radii, useTheme } from '../../theme';
 import { useAccount } from '../account/AccountProvider';
 import { useLocation } from '../location/useLocation';
-import { useListProfilesQuery } from '../profiles/endpoints';
+import { useLoadedProfilesQuery } from '../profiles/endpoints';
 import { getAlertStatus, type AlertStatus } from './alertStatus';
 import { selectRegistrationStatus } from './pushState';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -20,7 +20,7 @@ function useAlertStatus() {
   const { showToast } = useToast();
   const location = useLocation();
   const { isGranted, enableNotifications } = useNotificationPermission();
-  const profilesQuery = useListProfilesQuery(undefined, { refetchOnMountOrArgChange: false });
+  const profilesQuery = useLoadedProfilesQuery();
   const status = getAlertStatus({
     isOnline: useIsOnline(),
     profiles: profilesQuery.data?.items,

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { DeviceRegistration } from '../../api/generated/types.gen';
+import { retryUntilSuccess } from '../../api/retry';
 import { useOnForeground } from '../../hooks/useOnForeground';
 import { useServices } from '../../services/DeviceServices';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
-import { retryUntilSuccess } from '../alerts/retry';
 import { useRegisterDeviceMutation } from './endpoints';
 import { registrationChanged } from './pushState';
 import { useNotificationPermission } from './useNotificationPermission';

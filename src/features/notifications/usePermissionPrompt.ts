@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { useAppSelector } from '../../store/hooks';
 import { useAccount } from '../account/AccountProvider';
-import { useListProfilesQuery } from '../profiles/endpoints';
+import { useLoadedProfilesQuery } from '../profiles/endpoints';
 import { selectHasShownSignIn } from './pushState';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -11,9 +11,7 @@ export function usePermissionPrompt(): void {
   const { user } = useAccount();
   const requestConfirmation = useConfirm();
   const { isGranted, canRequest, enableNotifications } = useNotificationPermission();
-  const { data, isFetching, error } = useListProfilesQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-  });
+  const { data, isFetching, error } = useLoadedProfilesQuery();
   const isPromptDueRef = useRef(useAppSelector(selectHasShownSignIn));
 
   const showPrompt = useEffectEvent(async () => {

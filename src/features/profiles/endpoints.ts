@@ -81,3 +81,8 @@ export const {
   useUpdateProfileMutation,
   useDeleteProfileMutation,
 } = profilesApi;
+
+/** The profiles, for a secondary subscriber whose mounting must not refetch them. */
+export function useLoadedProfilesQuery() {
+  return useListProfilesQuery(undefined, { refetchOnMountOrArgChange: false });
+}

@@ -60,7 +60,7 @@ export const profileFormOptions = formOptions({
   validators: { onDynamic: profileFormSchema },
 });
 
-export function toFormValues(profile: Profile): ProfileFormValues {
+export function getProfileValues(profile: Profile): ProfileFormValues {
   const { name, areaType, countryCode, lat, lon, radiusKm, minThreat, enabled } = profile;
   return {
     name,
@@ -74,7 +74,7 @@ export function toFormValues(profile: Profile): ProfileFormValues {
 }
 
 /** The form keeps the values of every area type, but only those of the chosen one are sent. */
-export function toCriteria(values: ProfileFormValues): ProfileCriteria {
+export function buildCriteria(values: ProfileFormValues): ProfileCriteria {
   const { areaType, minThreat, countryCode, point, radiusKm } = values;
   const areaByType = {
     current_location: { radiusKm },

@@ -8,6 +8,7 @@ export const { useListTripsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     listTrips: build.query<TripList, void>({
       query: () => ({ url: TRIP_LIST_URL, schema: vTripList, cache: 'permanent' }),
+      providesTags: ['Trips'],
     }),
   }),
 });

@@ -1,8 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { SegmentType, Trip, TripCity, TripSegment } from '../../api/generated/types.gen';
 import { formatCount } from '../../format/text';
-import { formatInZone, formatLocalTime, getLocalDate } from '../../format/time';
-import { countDaysBetween, formatDateRange } from './tripDates';
+import { countDaysBetween, formatInZone, formatLocalTime, getLocalDate } from '../../format/time';
+import { formatDateRange } from './tripDates';
 
 const NAME_BY_TYPE: Record<SegmentType, string> = {
   flight: 'Flight',

@@ -1,14 +1,8 @@
 import { utc } from '@date-fns/utc';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import type { Trip } from '../../api/generated/types.gen';
-import { formatDate, getLocalDate } from '../../format/time';
+import { countDaysBetween, formatDate, getLocalDate } from '../../format/time';
 import { isTripActive } from './trips';
-
-/** Both arguments are YYYY-MM-DD values. */
-export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(endDate, startDate, { in: utc });
-}
 
 /** For example, "12 Mar", "12–18 Mar" or "28 Mar – 2 Apr". */
 export function formatDateRange(startDate: string, endDate: string): string {

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { describeError } from '../../api/errors';
-import { useConfirm } from '../../components/ConfirmProvider';
+import { useConfirm, type ConfirmOptions } from '../../components/ConfirmProvider';
 import { useToast } from '../../components/ToastProvider';
-import { PROFILE_LIMIT_MESSAGE } from '../profiles/descriptions';
+import { describeProfileError } from '../profiles/descriptions';
 import { useProfileActions } from '../profiles/useProfileActions';
 
 interface ProfileChange {
-  confirmation: Parameters<ReturnType<typeof useConfirm>>[0];
+  confirmation: ConfirmOptions;
   sendRequests: () => Promise<unknown>;
   successMessage: string;
 }
@@ -27,10 +26,7 @@ export function useProfileChange() {
       await sendRequests();
       showSuccess(successMessage);
     } catch (error) {
-      showError(
-        "Couldn't change your alerts",
-        describeError(error, { profile_limit_reached: PROFILE_LIMIT_MESSAGE }),
-      );
+      showError("Couldn't change your alerts", describeProfileError(error));
     } finally {
       setStatus('idle');
     }

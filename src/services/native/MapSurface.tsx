@@ -23,7 +23,7 @@ function canMountMapView(): boolean {
   );
 }
 
-function toLatLng({ lat, lon }: Coordinates): LatLng {
+function convertToLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
@@ -31,7 +31,7 @@ function CustomMarker({ marker }: { marker: MapMarker }) {
   const [isLaidOut, setIsLaidOut] = useState(false);
   return (
     <Marker
-      coordinate={toLatLng(marker.point)}
+      coordinate={convertToLatLng(marker.point)}
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
       // Android redraws a tracked marker's bitmap on a timer, and once more when tracking stops.
@@ -108,7 +108,7 @@ function NativeMap({
     >
       {circle && (
         <Circle
-          center={toLatLng(circle.center)}
+          center={convertToLatLng(circle.center)}
           radius={circle.radiusKm * 1000}
           fillColor={mapColors.circleFill}
           strokeColor={colors.primary}

@@ -3,7 +3,6 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { DeviceRegistration } from '../../api/generated/types.gen';
 import type { DeliveryHandler, NotificationService, PushMessage } from '../notifications';
-import type { Permission } from '../permission';
 
 const { MAX, HIGH, DEFAULT } = Notifications.AndroidImportance;
 
@@ -21,19 +20,14 @@ async function createAndroidChannels(): Promise<void> {
   }
 }
 
-/** Android 13 and later report `denied`, with `canAskAgain`, before the first request. */
-function toPermission({
-  status,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): Permission {
-  return { status, canAskAgain };
-}
-
-function toDeviceRegistration({ type, data }: Notifications.DevicePushToken): DeviceRegistration {
+function buildDeviceRegistration({
+  type,
+  data,
+}: Notifications.DevicePushToken): DeviceRegistration {
   return { token: data, platform: type === 'ios' ? 'ios' : 'android' };
 }
 
-function toPushMessage({ request }: Notifications.Notification): PushMessage {
+function buildPushMessage({ request }: Notifications.Notification): PushMessage {
   const { title, body, data } = request.content;
   return { title: title ?? '', body: body ?? '', data };
 }
@@ -41,7 +35,7 @@ function toPushMessage({ request }: Notifications.Notification): PushMessage {
 function installDeliveryHandler(handler: DeliveryHandler = () => 'banner'): void {
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
-      const presentation = handler(toPushMessage(notification));
+      const presentation = handler(buildPushMessage(notification));
       return {
         shouldShowBanner: presentation === 'banner',
         shouldPlaySound: presentation === 'banner',
@@ -56,24 +50,25 @@ function installDeliveryHandler(handler: DeliveryHandler = () => 'banner'): void
 installDeliveryHandler();
 
 export const notifications: NotificationService = {
-  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  // Android 13 and later report `denied`, with `canAskAgain`, before the first request.
+  getPermission: () => Notifications.getPermissionsAsync(),
 
   async requestPermission() {
     await createAndroidChannels();
-    return toPermission(await Notifications.requestPermissionsAsync());
+    return Notifications.requestPermissionsAsync();
   },
 
   async getDeviceToken() {
     // Before Android 13, permission is granted with no request.
     await createAndroidChannels();
-    return toDeviceRegistration(await Notifications.getDevicePushTokenAsync());
+    return buildDeviceRegistration(await Notifications.getDevicePushTokenAsync());
   },
 
   addTokenListener(listener) {
     // addPushTokenListener throws in Expo Go on Android.
     if (Platform.OS === 'android' && isRunningInExpoGo()) return () => {};
     const subscription = Notifications.addPushTokenListener((token) =>
-      listener(toDeviceRegistration(token)),
+      listener(buildDeviceRegistration(token)),
     );
     return () => subscription.remove();
   },
@@ -86,7 +81,7 @@ export const notifications: NotificationService = {
   addTapListener(listener) {
     function handleResponse({ notification }: Notifications.NotificationResponse) {
       Notifications.clearLastNotificationResponse();
-      listener(toPushMessage(notification));
+      listener(buildPushMessage(notification));
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -1,20 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../../api/generated/types.gen';
 import { Button } from '../../../components/Button';
-import { useScrollProps } from '../../../components/ScrollContent';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { VirtualList } from '../../../components/VirtualList';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useNextPageLoader } from '../../../hooks/useNextPageLoader';
 import { useTimeZone } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { insertDayHeadings, type AlertListItem } from '../listItems';
 import type { AlertListQuery } from '../useAlertList';
-import { useNextPageLoader } from '../useNextPageLoader';
 import { AlertRow } from './AlertRow';
-
-/** FlashList's default holds the first visible row in position, which hides a new alert above it. */
-const SCROLL_ANCHORING = { disabled: true };
 
 const getItemKey = (item: AlertListItem) => (typeof item === 'string' ? item : item.id);
 const getItemType = (item: AlertListItem) => (typeof item === 'string' ? 'heading' : 'alert');
@@ -36,17 +32,15 @@ interface AlertListProps {
 export function AlertList({ alerts, query, header }: AlertListProps) {
   const timeZone = useTimeZone();
   const now = useCurrentTime();
-  const scrollProps = useScrollProps(query.refetch);
   const loadNextPage = useNextPageLoader(query);
   const items = useMemo(() => insertDayHeadings(alerts, timeZone, now), [alerts, timeZone, now]);
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={loadNextPage}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.item}
@@ -60,7 +54,7 @@ export function AlertList({ alerts, query, header }: AlertListProps) {
           />
         ) : null
       }
-      {...scrollProps}
+      onRefresh={query.refetch}
     />
   );
 }

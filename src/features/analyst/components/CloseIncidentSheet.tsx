@@ -8,12 +8,12 @@ import { Field } from '../../../components/form/Field';
 import { Input } from '../../../components/form/Input';
 import { ListRow } from '../../../components/ListRow';
 import { RiskChip } from '../../../components/RiskChip';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/ToastProvider';
 import { useLazyGetCurrentIncidentQuery, useUpdateIncidentMutation } from '../endpoints';
 import { MAX_LENGTHS } from '../incidentValues';
-import { OutlinedSegments } from './OutlinedSegments';
 import { SubmitStatus } from './SubmitStatus';
 
 const REASON_OPTIONS: { value: ClosureReason; label: string }[] = [
@@ -93,7 +93,8 @@ export function CloseIncidentSheet({ incident, onDismiss }: CloseIncidentSheetPr
           message={`Latest update: ${newerIncident.revisions[0]?.updateNote ?? newerIncident.facts}`}
         />
       )}
-      <OutlinedSegments
+      <SegmentedControl
+        variant="outlined"
         options={REASON_OPTIONS}
         value={closureReason}
         onChange={setClosureReason}

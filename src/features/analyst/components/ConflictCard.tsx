@@ -1,6 +1,8 @@
+import { useSelector, type AnyFormApi } from '@tanstack/react-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { replaceFormValues } from '../../../components/form/useAppForm';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { radii, useTheme } from '../../../theme';
@@ -8,21 +10,19 @@ import type { FieldDescription } from '../fieldDescriptions';
 import { listChangedKeys, listConflictingKeys, type Conflict } from '../merge';
 import type { Notice } from '../notices';
 
-interface ConflictCardProps<Values> {
+export interface ConflictCardProps<Values> {
+  form: AnyFormApi;
   conflict: Conflict<Values> & Notice;
   fields: FieldDescription<Values>[];
-  /** The form's present values. */
-  values: Values;
-  onChange: (values: Values) => void;
 }
 
 /** Shows what changed on the server, and offers a choice where both sides changed a field. */
 export function ConflictCard<Values extends object>({
+  form,
   conflict,
   fields,
-  values,
-  onChange,
 }: ConflictCardProps<Values>) {
+  const values: Values = useSelector(form.store, (state) => state.values);
   const { fill, text } = useTheme().tones.warning;
   const { base, local, remote, title, message } = conflict;
   const remoteKeys = listChangedKeys(base, remote);
@@ -40,7 +40,9 @@ export function ConflictCard<Values extends object>({
           accessibilityLabel={`${actionLabel}: ${label}`}
           variant="tonal"
           isCompact
-          onPress={() => onChange({ ...values, [key]: (isLocalChosen ? remote : local)[key] })}
+          onPress={() =>
+            replaceFormValues(form, { ...values, [key]: (isLocalChosen ? remote : local)[key] })
+          }
         />
       </Row>
     );

@@ -1,5 +1,5 @@
 import { EmptyState } from '../../../components/states/EmptyState';
-import type { QueryStatus } from '../../../components/states/QueryState';
+import { buildRetryAction, type QueryStatus } from '../../../components/states/queryStatus';
 
 export function ConnectionRequired({ query }: { query: QueryStatus }) {
   return (
@@ -7,7 +7,7 @@ export function ConnectionRequired({ query }: { query: QueryStatus }) {
       icon="cloud-off-outline"
       title="Connection required"
       message="The Analyst Console works on live data. It opens again as soon as you're online."
-      action={{ label: 'Retry', icon: 'refresh', isBusy: query.isFetching, onPress: query.refetch }}
+      action={buildRetryAction(query)}
     />
   );
 }

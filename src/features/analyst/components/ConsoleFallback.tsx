@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { getErrorCode } from '../../../api/errors';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { QueryFallback, type QueryStatus } from '../../../components/states/QueryState';
+import { QueryFallback } from '../../../components/states/QueryState';
+import type { QueryStatus } from '../../../components/states/queryStatus';
 import { ConnectionRequired } from './ConnectionRequired';
 
 /** QueryFallback for the console, which keeps nothing for offline use. */

@@ -9,7 +9,6 @@ import { CITY_SECTIONS, COUNTRY_SECTIONS } from '../../destinations/sections';
 import { isCity, type ContentValues } from '../contentValues';
 import { listInvalidLabels, type FieldDescription } from '../fieldDescriptions';
 import { useContentEditor } from '../useContentEditor';
-import { ConflictCard } from './ConflictCard';
 import { FormContent } from './FormContent';
 import { RiskLevelFields } from './RiskLevelFields';
 import { SectionEditor } from './SectionEditor';
@@ -22,8 +21,7 @@ const RISK_LEVEL_FIELD: FieldDescription<ContentValues> = {
 };
 
 export function ContentForm({ initialDestination }: { initialDestination: Country | City }) {
-  const { form, destination, conflict, error, hasChanges, replaceValues } =
-    useContentEditor(initialDestination);
+  const { form, destination, conflict, error, hasChanges } = useContentEditor(initialDestination);
   const sections = isCity(destination) ? CITY_SECTIONS : COUNTRY_SECTIONS;
   const fields = [
     RISK_LEVEL_FIELD,
@@ -47,19 +45,7 @@ export function ContentForm({ initialDestination }: { initialDestination: Countr
 
   return (
     <Screen header={<Header leading="close" title={`Edit ${destination.name}`} />} footer={footer}>
-      <FormContent notice={conflict}>
-        {conflict && (
-          <form.Subscribe selector={(state) => state.values}>
-            {(values) => (
-              <ConflictCard
-                conflict={conflict}
-                fields={fields}
-                values={values}
-                onChange={replaceValues}
-              />
-            )}
-          </form.Subscribe>
-        )}
+      <FormContent form={form} conflict={conflict} fields={fields}>
         <RiskLevelFields form={form} destination={destination} />
         <SectionLabel>Sections</SectionLabel>
         <ListCard>

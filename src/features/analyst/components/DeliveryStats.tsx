@@ -3,10 +3,10 @@ import { Banner } from '../../../components/Banner';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../format/text';
+import { usePolling } from '../../../hooks/usePolling';
 import { useTheme } from '../../../theme';
 import { useGetDeliveryReportQuery } from '../endpoints';
 import { formatPushDelay } from '../timing';
-import { usePolling } from '../usePolling';
 
 const POLLING_INTERVAL_MS = 5000;
 

@@ -1,21 +1,31 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 import { ScrollContent } from '../../../components/ScrollContent';
-import type { Notice } from '../notices';
+import { ConflictCard, type ConflictCardProps } from './ConflictCard';
 
-/** A form's scrolling column. It returns to the top, where the ConflictCard is, for each new `notice`. */
-export function FormContent({
-  notice,
-  children,
-}: {
-  notice: Notice | undefined;
+interface FormContentProps<Values> extends Omit<ConflictCardProps<Values>, 'conflict'> {
+  conflict: ConflictCardProps<Values>['conflict'] | undefined;
   children: ReactNode;
-}) {
-  const scrollView = useRef<ScrollView>(null);
+}
+
+/** A form's scrolling column. Each new `conflict` shows at its top, and scrolls it there. */
+export function FormContent<Values extends object>({
+  form,
+  conflict,
+  fields,
+  children,
+}: FormContentProps<Values>) {
+  const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (!notice) return;
-    scrollView.current?.scrollTo({ y: 0 });
-    AccessibilityInfo.announceForAccessibility(notice.title);
-  }, [notice]);
-  return <ScrollContent ref={scrollView}>{children}</ScrollContent>;
+    if (!conflict) return;
+    scrollRef.current?.scrollTo({ y: 0 });
+    AccessibilityInfo.announceForAccessibility(conflict.title);
+  }, [conflict]);
+
+  return (
+    <ScrollContent ref={scrollRef}>
+      {conflict && <ConflictCard form={form} conflict={conflict} fields={fields} />}
+      {children}
+    </ScrollContent>
+  );
 }

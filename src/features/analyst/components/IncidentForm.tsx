@@ -15,7 +15,6 @@ import {
   type IncidentValues,
 } from '../incidentValues';
 import { useIncidentEditor } from '../useIncidentEditor';
-import { ConflictCard } from './ConflictCard';
 import { FormContent } from './FormContent';
 import { LocationFields } from './LocationFields';
 import { OccurredAtField } from './OccurredAtField';
@@ -96,19 +95,7 @@ export function IncidentForm({ initialIncident }: { initialIncident: Incident | 
       }
       footer={footer}
     >
-      <FormContent notice={conflict}>
-        {conflict && (
-          <form.Subscribe selector={(state) => state.values}>
-            {(values) => (
-              <ConflictCard
-                conflict={conflict}
-                fields={fields}
-                values={values}
-                onChange={editor.replaceValues}
-              />
-            )}
-          </form.Subscribe>
-        )}
+      <FormContent form={form} conflict={conflict} fields={fields}>
         {baseIncident?.status === 'draft' && (
           <WaitingDraftBanner subject="This draft" createdAt={baseIncident.createdAt} />
         )}

@@ -1,17 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnalystIncident, IncidentState } from '../../../api/generated/types.gen';
 import { Column } from '../../../components/Layout';
-import { ScrollContent, useScrollProps } from '../../../components/ScrollContent';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { StaleDataBanner } from '../../../components/states/QueryState';
 import { CardListSkeleton } from '../../../components/states/Skeleton';
+import { VirtualList } from '../../../components/VirtualList';
 import { formatNumber } from '../../../format/text';
+import { usePolling } from '../../../hooks/usePolling';
 import { spacing } from '../../../theme';
 import { IncidentCard } from '../../incidents/components/IncidentCard';
 import { useListAnalystIncidentsInfiniteQuery } from '../endpoints';
-import { usePolling } from '../usePolling';
 import { ConsoleFallback } from './ConsoleFallback';
 import { DraftCard } from './DraftCard';
 import { ReportCard } from './ReportCard';
@@ -48,12 +48,11 @@ interface IncidentListProps {
 /** The latest live incident always shows its report. A tap shows the report of any other. */
 export function IncidentList({ state, banner, onCloseIncident }: IncidentListProps) {
   const query = useListAnalystIncidentsInfiniteQuery(state, usePolling());
-  const scrollProps = useScrollProps(query.refetch);
   const [expandedId, setExpandedId] = useState<string>();
   if (!query.data) return <ConsoleFallback query={query} skeleton={<CardListSkeleton />} />;
 
   const incidents = query.data.pages.flatMap((page) => page.items);
-  const staleBanner = <StaleDataBanner query={query} updatedAt={undefined} />;
+  const staleBanner = <StaleDataBanner query={query} />;
   if (incidents.length === 0) {
     return (
       <ScrollContent onRefresh={query.refetch}>
@@ -81,7 +80,7 @@ export function IncidentList({ state, banner, onCloseIncident }: IncidentListPro
   return (
     <>
       {query.error && <View style={styles.staleBanner}>{staleBanner}</View>}
-      <FlashList
+      <VirtualList
         data={incidents}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -94,9 +93,7 @@ export function IncidentList({ state, banner, onCloseIncident }: IncidentListPro
         ListFooterComponent={query.isFetchingNextPage ? <CardListSkeleton cardCount={1} /> : null}
         ListFooterComponentStyle={styles.footer}
         onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-        // By default, a newly published incident would be inserted above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...scrollProps}
+        onRefresh={query.refetch}
       />
     </>
   );

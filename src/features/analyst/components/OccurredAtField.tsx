@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Field } from '../../../components/form/Field';
-import { useInputBoxStyle } from '../../../components/form/Input';
+import { PickerButton } from '../../../components/form/PickerButton';
 import { Icon } from '../../../components/Icon';
-import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { formatInZone, formatLocalTime } from '../../../format/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services/DeviceServices';
@@ -24,7 +21,6 @@ export function OccurredAtField({ value, onChange }: OccurredAtFieldProps) {
   const { colors } = useTheme();
   const { DateTimePicker } = useServices();
   const timeZone = useTimeZone();
-  const boxStyle = useInputBoxStyle();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const localTime = formatLocalTime(value, timeZone);
   const utcTime = formatInZone(value, 'UTC', "d MMM HH:mm 'UTC'");
@@ -32,18 +28,14 @@ export function OccurredAtField({ value, onChange }: OccurredAtFieldProps) {
 
   return (
     <Field label={LABEL}>
-      <Touchable
-        aria-label={`${LABEL}: ${localTime}, ${utcTime}`}
+      <PickerButton
+        label={`${LABEL}: ${localTime}, ${utcTime}`}
+        leading={<Icon name="clock-outline" color={colors.secondaryText} />}
         onPress={() => setIsPickerOpen(true)}
-        style={boxStyle}
       >
-        <Icon name="clock-outline" color={colors.secondaryText} />
-        <Column flex={1} style={styles.times}>
-          <Text>{localTime}</Text>
-          <Text variant="metadata">{utcTime}</Text>
-        </Column>
-        <Icon name="chevron-down" color={colors.secondaryText} />
-      </Touchable>
+        <Text>{localTime}</Text>
+        <Text variant="metadata">{utcTime}</Text>
+      </PickerButton>
       {isInFuture && (
         <Banner tone="caution" icon="clock-alert-outline" message="This time is in the future." />
       )}
@@ -62,5 +54,3 @@ export function OccurredAtField({ value, onChange }: OccurredAtFieldProps) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ times: { paddingVertical: 8 } });

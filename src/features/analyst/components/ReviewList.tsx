@@ -68,7 +68,7 @@ export function ReviewList() {
   const reviews = query.data.items;
   return (
     <ScrollContent onRefresh={query.refetch}>
-      <StaleDataBanner query={query} updatedAt={undefined} />
+      <StaleDataBanner query={query} />
       <ReviewGroup
         title="Raised advisories"
         reviews={reviews.filter((review) => review.raisedAdvisoryLevel !== null)}

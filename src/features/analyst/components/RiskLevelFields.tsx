@@ -6,11 +6,11 @@ import { LevelPicker } from '../../../components/form/LevelPicker';
 import { Row } from '../../../components/Layout';
 import { RiskChip } from '../../../components/RiskChip';
 import { Text } from '../../../components/Text';
+import { ToggleRow } from '../../../components/ToggleRow';
 import { getLevelName } from '../../../format/levels';
 import { ProvenanceLine } from '../../destinations/components/ProvenanceLine';
 import { isCity } from '../contentValues';
 import type { ContentFormApi } from '../useContentEditor';
-import { ToggleRow } from './ToggleRow';
 
 export function RiskLevelFields({
   form,
@@ -44,8 +44,8 @@ export function RiskLevelFields({
           />
         )}
         <ToggleRow
-          label={followLabel}
-          hint={
+          title={followLabel}
+          subtitle={
             riskLevel === null
               ? 'Turn off to set the level yourself.'
               : 'Turn on to update it automatically.'
@@ -66,8 +66,8 @@ export function RiskLevelFields({
       {raisedAdvisoryLevel !== null && riskLevel === destination.riskLevel && (
         <ListCard>
           <ToggleRow
-            label="Keep this level"
-            hint="Confirms that you have read the newer advisory."
+            title="Keep this level"
+            subtitle="Confirms that you have read the newer advisory."
             value={isLevelConfirmed}
             onChange={(value) => form.setFieldValue('isLevelConfirmed', value)}
           />

@@ -2,18 +2,18 @@ import { useField, useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Provenance, SectionEdits, SectionKey } from '../../../api/generated/types.gen';
+import { Accordion } from '../../../components/Accordion';
 import { Field } from '../../../components/form/Field';
 import { Input } from '../../../components/form/Input';
 import { getFieldError } from '../../../components/form/useAppForm';
 import { IconTile, type IconName } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { ToggleRow } from '../../../components/ToggleRow';
 import type { Tone } from '../../../theme';
-import { Accordion } from '../../destinations/components/Accordion';
 import { ProvenanceLine } from '../../destinations/components/ProvenanceLine';
 import { SectionMarkdown } from '../../destinations/components/SectionMarkdown';
 import type { ContentFormApi } from '../useContentEditor';
-import { OutlinedSegments } from './OutlinedSegments';
-import { ToggleRow } from './ToggleRow';
 
 type Mode = 'preview' | 'edit';
 
@@ -77,7 +77,7 @@ export function SectionEditor({
 
   return (
     <Accordion title={title} summary={summary} leading={<IconTile name={icon} tone={tone} />}>
-      <OutlinedSegments options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <SegmentedControl variant="outlined" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       {mode === 'edit' ? (
         <Field
           label="Markdown"
@@ -100,8 +100,8 @@ export function SectionEditor({
         <Column>
           <ProvenanceLine provenance={provenance} />
           <ToggleRow
-            label="Confirm as reviewed"
-            hint="Travellers see that an analyst checked it today."
+            title="Confirm as reviewed"
+            subtitle="Travellers see that an analyst checked it today."
             value={isConfirmed}
             onChange={setIsConfirmed}
           />

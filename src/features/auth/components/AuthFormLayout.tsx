@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
-import { IconTile, type IconName } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import type { IconName } from '../../../components/Icon';
+import { IconRow } from '../../../components/IconRow';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Text } from '../../../components/Text';
@@ -19,12 +19,9 @@ export function AuthFormLayout({ title, children }: { title: string; children: R
 export function AuthFormIntro({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Card>
-      <Row gap={12}>
-        <IconTile name={icon} />
-        <Column flex={1}>
-          <Text>{text}</Text>
-        </Column>
-      </Row>
+      <IconRow icon={icon}>
+        <Text>{text}</Text>
+      </IconRow>
     </Card>
   );
 }

@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import type { Country } from '../../../api/generated/types.gen';
+import { Accordion } from '../../../components/Accordion';
 import { ListCard } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { formatCount } from '../../../format/text';
-import { radii, useTheme } from '../../../theme';
 import { IncidentCard } from '../../incidents/components/IncidentCard';
-import { Accordion } from './Accordion';
+import { sortBySeverity } from '../../incidents/severity';
 
 export function ActiveIncidents({ country }: { country: Country }) {
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { activeIncidentCount } = country;
   // The closed accordion names the first incident, which must be the most severe.
-  const activeIncidents = [...country.activeIncidents].sort(
-    (first, second) => second.threatLevel - first.threatLevel,
-  );
+  const activeIncidents = sortBySeverity(country.activeIncidents);
 
   return (
     <ListCard>
@@ -26,12 +22,12 @@ export function ActiveIncidents({ country }: { country: Country }) {
         leading={<IconTile name="alert-outline" tone="danger" />}
       >
         {activeIncidents.map((incident) => (
-          <View key={incident.id} style={[styles.outline, { borderColor: colors.divider }]}>
-            <IncidentCard
-              incident={incident}
-              onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
-            />
-          </View>
+          <IncidentCard
+            key={incident.id}
+            isOutlined
+            incident={incident}
+            onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
+          />
         ))}
         {activeIncidentCount > activeIncidents.length && (
           <Text variant="metadata">These are the latest {activeIncidents.length}.</Text>
@@ -40,7 +36,3 @@ export function ActiveIncidents({ country }: { country: Country }) {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  outline: { borderWidth: 1, borderRadius: radii.alertCard + 1 },
-});

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Country } from '../../../api/generated/types.gen';
-import { Icon } from '../../../components/Icon';
+import { Chevron, Icon } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
-import { Chevron } from '../../../components/ListRow';
 import { RiskChip } from '../../../components/RiskChip';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';

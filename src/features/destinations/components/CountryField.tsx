@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Flag } from '../../../components/Flag';
 import { Field } from '../../../components/form/Field';
-import { useInputBoxStyle } from '../../../components/form/Input';
+import { PickerButton } from '../../../components/form/PickerButton';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../theme';
 import { useCountryNames } from '../useCountryNames';
 import { DestinationPickerSheet } from './DestinationPickerSheet';
@@ -21,27 +19,25 @@ interface CountryFieldProps {
 export function CountryField({ value, onChange, error, hint }: CountryFieldProps) {
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const boxStyle = useInputBoxStyle(error !== undefined);
   const getCountryName = useCountryNames();
   const countryName = value ? getCountryName(value) : undefined;
 
   return (
     <Field label="Country" error={error} hint={hint}>
-      <Touchable
-        aria-label={`Country: ${countryName ?? 'not chosen'}`}
+      <PickerButton
+        label={`Country: ${countryName ?? 'not chosen'}`}
+        leading={
+          value ? (
+            <Flag countryCode={value} size={22} />
+          ) : (
+            <Icon name="earth" color={colors.secondaryText} />
+          )
+        }
+        hasError={error !== undefined}
         onPress={() => setIsPickerOpen(true)}
-        style={boxStyle}
       >
-        {value ? (
-          <Flag countryCode={value} size={22} />
-        ) : (
-          <Icon name="earth" color={colors.secondaryText} />
-        )}
-        <Text color={value ? colors.text : colors.secondaryText} style={styles.value}>
-          {countryName ?? 'Select'}
-        </Text>
-        <Icon name="chevron-down" color={colors.secondaryText} />
-      </Touchable>
+        <Text color={value ? colors.text : colors.secondaryText}>{countryName ?? 'Select'}</Text>
+      </PickerButton>
       {isPickerOpen && (
         <DestinationPickerSheet
           title="Choose a country"
@@ -56,5 +52,3 @@ export function CountryField({ value, onChange, error, hint }: CountryFieldProps
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: 8 } });

@@ -1,20 +1,21 @@
 import type { Country } from '../../../api/generated/types.gen';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
+import type { QueryStatus } from '../../../components/states/queryStatus';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import type { CountrySection } from '../sections';
 import { useSectionScroll } from '../useSectionScroll';
 import { AdvisoryCard } from './AdvisoryCard';
 import { CountryOverview } from './CountryOverview';
-import { DetailPage, type PageQuery } from './DetailPage';
+import { DetailPage } from './DetailPage';
 import { EmergencyNumbers } from './EmergencyNumbers';
 import { ProvenanceLine } from './ProvenanceLine';
 import { SectionMarkdown } from './SectionMarkdown';
 
 interface CountryTabProps {
   country: Country;
-  query: PageQuery;
+  query: QueryStatus;
   section: CountrySection;
 }
 

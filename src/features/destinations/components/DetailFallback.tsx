@@ -4,9 +4,9 @@ import { Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { QueryFallback } from '../../../components/states/QueryState';
+import type { QueryStatus } from '../../../components/states/queryStatus';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/states/Skeleton';
 import type { Destination } from '../destination';
-import type { PageQuery } from './DetailPage';
 
 const TEXT_LINE_WIDTHS = ['100%', '95%', '100%', '60%', '100%', '90%', '45%'] as const;
 
@@ -22,7 +22,7 @@ function SectionSkeleton() {
 }
 
 /** A country's or city's page before its content has loaded. */
-export function DetailFallback({ kind, query }: { kind: Destination['kind']; query: PageQuery }) {
+export function DetailFallback({ kind, query }: { kind: Destination['kind']; query: QueryStatus }) {
   const skeleton = (
     <Skeleton>
       <Card isHero>

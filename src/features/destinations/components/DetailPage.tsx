@@ -5,7 +5,8 @@ import { Header } from '../../../components/Header';
 import { Column, Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { StaleDataBanner, type QueryStatus } from '../../../components/states/QueryState';
+import { StaleDataBanner } from '../../../components/states/QueryState';
+import type { QueryStatus } from '../../../components/states/queryStatus';
 import { Text } from '../../../components/Text';
 import { describeLevel } from '../../../format/levels';
 import { COMPACT_MAX_FONT_SCALE, useTheme } from '../../../theme';
@@ -36,14 +37,10 @@ function CompactTitle({ content }: { content: Country | City }) {
   );
 }
 
-export interface PageQuery extends QueryStatus {
-  refetch: () => PromiseLike<unknown>;
-}
-
 interface DetailPageProps {
   page: DestinationReference;
   content: Country | City;
-  query: PageQuery;
+  query: QueryStatus;
   /** Without a LevelCard, the header always shows the name and level. */
   hasLevelCard: boolean;
   scrollRef?: Ref<ScrollView>;

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { selectFetchTime, selectIsPageSaved } from '../../../api/cacheIndex';
-import { useScrollProps } from '../../../components/ScrollContent';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { VirtualList } from '../../../components/VirtualList';
 import { useAppSelector, useIsOnline } from '../../../store/hooks';
 import { radii, spacing, useTheme } from '../../../theme';
 import type { Destination } from '../destination';
 import type { DestinationGroup } from '../groups';
 import { getPageUrl } from '../offlinePages';
 import { useOpenDestination } from '../useOpenDestination';
-import { useScrollReset } from '../useScrollReset';
 import { DestinationRow } from './DestinationRow';
 
 interface RowItem {
@@ -83,11 +81,9 @@ interface GroupedListProps {
 }
 
 export function GroupedList({ groups, filterKey, emptyState, onRefresh }: GroupedListProps) {
-  const scrollProps = useScrollProps(onRefresh);
-  const listRef = useScrollReset<ListItem>(filterKey);
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      scrollResetKey={filterKey}
       data={listItems(groups)}
       keyExtractor={(item) =>
         typeof item === 'string' ? item : `${item.groupTitle}/${item.destination.id}`
@@ -95,8 +91,7 @@ export function GroupedList({ groups, filterKey, emptyState, onRefresh }: Groupe
       getItemType={(item) => typeof item}
       renderItem={renderItem}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...scrollProps}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Divider } from 'react-native-paper';
+import { SearchInput } from '../../../components/form/SearchInput';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { VirtualList } from '../../../components/VirtualList';
 import type { Destination } from '../destination';
 import { useSearchResults } from '../useDestinations';
-import { useScrollReset } from '../useScrollReset';
 import { DestinationRow } from './DestinationRow';
-import { SearchInput } from './SearchInput';
 
 interface SearchableListProps {
   searchLabel: string;
@@ -18,19 +16,18 @@ interface SearchableListProps {
 export function SearchableList({ searchLabel, destinations, onSelect }: SearchableListProps) {
   const [searchText, setSearchText] = useState('');
   const results = useSearchResults(destinations, searchText);
-  const listRef = useScrollReset<Destination>(searchText);
 
   return (
     <>
       <SearchInput label={searchLabel} value={searchText} onChange={setSearchText} />
-      <FlashList
-        ref={listRef}
+      <VirtualList
+        scrollResetKey={searchText}
         data={results}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <DestinationRow destination={item} onPress={() => onSelect(item)} />
         )}
-        ItemSeparatorComponent={RowDivider}
+        hasDividers
         ListEmptyComponent={
           <EmptyState
             icon="map-search-outline"
@@ -38,14 +35,9 @@ export function SearchableList({ searchLabel, destinations, onSelect }: Searchab
             message="Check the spelling, or try another name."
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        // The Sheet has the padding.
+        contentContainerStyle={undefined}
       />
     </>
   );
-}
-
-/** Keeps FlashList's separator props from reaching Divider's view. */
-function RowDivider() {
-  return <Divider />;
 }

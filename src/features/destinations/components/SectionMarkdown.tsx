@@ -2,12 +2,12 @@ import { Fragment, useMemo } from 'react';
 import { View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { Divider } from 'react-native-paper';
+import { Accordion } from '../../../components/Accordion';
 import { Column } from '../../../components/Layout';
 import { spacing } from '../../../theme';
 import { markdownParser } from '../markdown/parser';
 import { markdownRules } from '../markdown/rules';
 import { splitTopics } from '../markdown/topics';
-import { Accordion } from './Accordion';
 
 /** About five phone screens of text. */
 const MAX_UNFOLDED_LENGTH = 6000;

@@ -1,9 +1,9 @@
+import { Accordion } from '../../../components/Accordion';
 import { ListCard } from '../../../components/Card';
 import { Flag } from '../../../components/Flag';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Accordion } from '../components/Accordion';
 import { DetailFallback } from '../components/DetailFallback';
 import { DetailPage } from '../components/DetailPage';
 import { LevelCard } from '../components/LevelCard';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { SearchInput } from '../../../components/form/SearchInput';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -12,7 +13,6 @@ import { Skeleton, SkeletonRows } from '../../../components/states/Skeleton';
 import type { ScreenProps } from '../../../navigation/routes';
 import { GroupedList } from '../components/GroupedList';
 import { RegionFilter } from '../components/RegionFilter';
-import { SearchInput } from '../components/SearchInput';
 import { COUNTRY_LIST_URL } from '../endpoints';
 import { useDestinationGroups } from '../useDestinationGroups';
 

@@ -3,8 +3,8 @@ import { IconTile, type IconName } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { radii, useTheme, type Tone } from '../../../theme';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 const MIN_TILE_WIDTH = 136;
 

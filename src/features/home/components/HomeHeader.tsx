@@ -5,12 +5,12 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useTimeZone } from '../../../store/hooks';
 import { COMPACT_MAX_FONT_SCALE } from '../../../theme';
 import { useAccount } from '../../account/AccountProvider';
 import { useUnreadCount } from '../../alerts/useUnreadCount';
 import { getGreeting } from '../greeting';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 function Greeting() {
   const { name } = useAccount().user;

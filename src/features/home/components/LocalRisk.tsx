@@ -2,13 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { describeError } from '../../../api/errors';
 import type { CountrySummary } from '../../../api/generated/types.gen';
 import type { ButtonProps } from '../../../components/Button';
-import type { QueryStatus } from '../../../components/states/QueryState';
+import {
+  MessageCard,
+  QueryErrorCard,
+  type MessageCardProps,
+} from '../../../components/states/MessageCard';
+import type { QueryStatus } from '../../../components/states/queryStatus';
 import { useAppDispatch } from '../../../store/hooks';
 import { requestLocationPermission } from '../../location/sync';
 import { LOCATION_REASON, useLocation } from '../../location/useLocation';
 import { getLocationStatus } from '../locationStatus';
 import { CountryRiskCard, CountryRiskSkeleton } from './CountryRiskCard';
-import { MessageCard, QueryErrorCard, type MessageCardProps } from './MessageCard';
 
 // The server refuses a capture time from the future.
 const UPLOAD_MESSAGE_BY_CODE = { invalid_request: "Check your phone's date and time." };

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { NearbyIncident, NearbyIncidentList } from '../../../api/generated/types.gen';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
-import type { QueryStatus } from '../../../components/states/QueryState';
+import { MessageCard, QueryErrorCard } from '../../../components/states/MessageCard';
+import type { QueryStatus } from '../../../components/states/queryStatus';
 import { CardListSkeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatDistance } from '../../../format/text';
@@ -12,7 +13,6 @@ import { useIsOnline } from '../../../store/hooks';
 import { useIsAlertUnread } from '../../alerts/useIsAlertUnread';
 import { IncidentCard } from '../../incidents/components/IncidentCard';
 import { useLocation } from '../../location/useLocation';
-import { MessageCard, QueryErrorCard } from './MessageCard';
 
 const COLLAPSED_INCIDENT_COUNT = 5;
 

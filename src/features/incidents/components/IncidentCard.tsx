@@ -14,6 +14,8 @@ import { describeIncidentStatus } from '../status';
 interface IncidentCardProps {
   incident: IncidentSummary;
   isUnread?: boolean;
+  /** Draws a border, for use inside a card. */
+  isOutlined?: boolean;
   /** Replaces the incident's location label, for example with a distance. */
   locationText?: string;
   /** Replaces the time at which the incident occurred. */
@@ -24,6 +26,7 @@ interface IncidentCardProps {
 export function IncidentCard({
   incident,
   isUnread = false,
+  isOutlined = false,
   locationText = incident.locationLabel,
   trailingText,
   onPress,
@@ -47,7 +50,11 @@ export function IncidentCard({
     <Touchable
       aria-label={labelParts.filter(Boolean).join('. ')}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.surface }]}
+      style={[
+        styles.card,
+        isOutlined && styles.outlined,
+        { backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
     >
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       <Row>
@@ -75,6 +82,7 @@ export function IncidentCard({
 
 const styles = StyleSheet.create({
   card: { padding: 14, paddingLeft: 18, gap: 6, borderRadius: radii.alertCard, overflow: 'hidden' },
+  outlined: { borderWidth: 1, borderRadius: radii.alertCard + 1 },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
   status: { flex: 1 },
   unreadDot: { width: 10, height: 10, borderRadius: 5 },

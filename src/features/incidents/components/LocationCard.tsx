@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { formatCoordinates } from '../../../format/text';
+import { formatCoordinates } from '../../../format/coordinates';
 import { spacing } from '../../../theme';
 import { MiniMap } from '../../map/components/MiniMap';
 

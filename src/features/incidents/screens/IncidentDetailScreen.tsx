@@ -36,7 +36,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
     if (isPushNewer) {
       return (
         <>
-          <StaleDataBanner query={query} updatedAt={undefined} />
+          <StaleDataBanner query={query} />
           <IncidentHeading
             title={push.title}
             threatLevel={isClosurePush(push) ? undefined : push.threatLevel}

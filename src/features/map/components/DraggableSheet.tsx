@@ -14,13 +14,18 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { COMPACT_MAX_FONT_SCALE, floatingShadow, radii, spacing, useTheme } from '../../../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  FLING_SECONDS,
+  floatingShadow,
+  radii,
+  spacing,
+  useTheme,
+} from '../../../theme';
 
 const HEADER_HEIGHT = 52;
 const DRAG_THRESHOLD = 8;
 const ANIMATION = { duration: 220 };
-/** A released drag settles where its velocity would carry it in this time. */
-const FLING_SECONDS = 0.2;
 
 export interface SheetPosition {
   collapsedHeight: number;

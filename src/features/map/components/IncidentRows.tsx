@@ -1,14 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 import type { IncidentSummary } from '../../../api/generated/types.gen';
 import { Column, Row } from '../../../components/Layout';
 import { RiskChip } from '../../../components/RiskChip';
-import { useScrollProps } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { VirtualList } from '../../../components/VirtualList';
 import { describeLevel } from '../../../format/levels';
 import { formatLocalTime } from '../../../format/time';
 import { useTimeZone } from '../../../store/hooks';
@@ -46,11 +44,6 @@ function IncidentRow({ incident, onPress }: { incident: IncidentSummary; onPress
   );
 }
 
-/** FlashList passes the adjacent items to its separator, which Divider would forward to a View. */
-function RowSeparator() {
-  return <Divider />;
-}
-
 interface IncidentRowsProps {
   incidents: IncidentSummary[];
   header: ReactElement | null;
@@ -66,26 +59,18 @@ export function IncidentRows({
   onOpenIncident,
   onRefresh,
 }: IncidentRowsProps) {
-  const scrollProps = useScrollProps(isScrollEnabled ? onRefresh : undefined);
-  const listRef = useRef<FlashListRef<IncidentSummary>>(null);
-  useEffect(() => {
-    if (!isScrollEnabled) listRef.current?.scrollToTop();
-  }, [isScrollEnabled]);
-
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      scrollResetKey={isScrollEnabled}
       data={incidents}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <IncidentRow incident={item} onPress={() => onOpenIncident(item.id)} />
       )}
       ListHeaderComponent={header}
-      ItemSeparatorComponent={RowSeparator}
+      hasDividers
       scrollEnabled={isScrollEnabled}
-      // A more severe incident that comes into view must appear, not be inserted above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...scrollProps}
+      onRefresh={isScrollEnabled ? onRefresh : undefined}
     />
   );
 }

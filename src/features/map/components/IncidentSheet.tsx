@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeError, getErrorCode } from '../../../api/errors';
+import { describeError } from '../../../api/errors';
 import type { IncidentSummary } from '../../../api/generated/types.gen';
 import { Button, type ButtonProps } from '../../../components/Button';
-import { IconTile, type IconName } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import type { IconName } from '../../../components/Icon';
+import { IconRow } from '../../../components/IconRow';
 import { ScrollContent } from '../../../components/ScrollContent';
+import {
+  buildRetryAction,
+  useIsQueryOffline,
+  type QueryStatus,
+} from '../../../components/states/queryStatus';
 import { Text } from '../../../components/Text';
-import { useIsOnline } from '../../../store/hooks';
 import { useTheme, type Tone } from '../../../theme';
 import { DraggableSheet, type SheetPosition } from './DraggableSheet';
 import { IncidentRows, IncidentRowsSkeleton } from './IncidentRows';
@@ -21,24 +25,16 @@ function SheetNotice({ icon, tone, message, action }: Notice & { icon: IconName;
   const { colors } = useTheme();
   return (
     <ScrollContent>
-      <Row gap={12} style={styles.notice}>
-        <IconTile name={icon} tone={tone} />
-        <Column flex={1}>
-          <Text color={colors.secondaryText}>{message}</Text>
-        </Column>
-      </Row>
+      <IconRow icon={icon} tone={tone} style={styles.notice}>
+        <Text color={colors.secondaryText}>{message}</Text>
+      </IconRow>
       {action && <Button variant="tonal" isCompact {...action} />}
     </ScrollContent>
   );
 }
 
 interface IncidentSheetProps extends SheetPosition {
-  query: {
-    currentData?: unknown;
-    error?: unknown;
-    isFetching: boolean;
-    refetch: () => PromiseLike<unknown>;
-  };
+  query: QueryStatus & { currentData?: unknown };
   title: string;
   incidents: IncidentSummary[];
   emptyNotice: Notice;
@@ -57,7 +53,7 @@ export function IncidentSheet({
   onOpenIncident,
   ...position
 }: IncidentSheetProps) {
-  const isOnline = useIsOnline();
+  const isOffline = useIsQueryOffline(query);
 
   if (query.currentData) {
     return (
@@ -84,7 +80,6 @@ export function IncidentSheet({
     );
   }
 
-  const isOffline = !isOnline || getErrorCode(query.error) === 'unreachable';
   return (
     <DraggableSheet
       title={isOffline ? 'Not available offline' : "Couldn't load incidents"}
@@ -96,12 +91,7 @@ export function IncidentSheet({
         message={
           isOffline ? 'Connect to the internet to see incidents.' : describeError(query.error)
         }
-        action={{
-          label: 'Retry',
-          icon: 'refresh',
-          isBusy: query.isFetching,
-          onPress: query.refetch,
-        }}
+        action={buildRetryAction(query)}
       />
     </DraggableSheet>
   );

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IncidentWindow } from '../../../api/generated/types.gen';
 import { vIncidentWindow } from '../../../api/generated/valibot.gen';
-import { MenuButton } from '../../../components/Header';
+import { NavigationButton } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { floatingShadow, radii, spacing, useTheme } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { LegendSheet } from './LegendSheet';
 
 /** The toolbar's row with its margins, below the top inset. */
@@ -27,23 +26,17 @@ interface MapToolbarProps {
 }
 
 export function MapToolbar({ leading, timeWindow, onTimeWindowChange, children }: MapToolbarProps) {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <Column gap={spacing.cardGap} style={[styles.toolbar, { top: insets.top + 8 }]}>
       <Row gap={12}>
-        {leading === 'menu' ? (
-          <MenuButton isFloating />
-        ) : (
-          <IconButton icon="arrow-left" label="Go back" isFloating onPress={navigation.goBack} />
-        )}
-        <View style={styles.windowSwitch}>
-          <SegmentedControl
-            options={WINDOW_OPTIONS}
-            value={timeWindow}
-            onChange={onTimeWindowChange}
-          />
-        </View>
+        <NavigationButton kind={leading} isFloating />
+        <SegmentedControl
+          variant="floating"
+          options={WINDOW_OPTIONS}
+          value={timeWindow}
+          onChange={onTimeWindowChange}
+        />
       </Row>
       {children}
     </Column>
@@ -85,6 +78,5 @@ export function MapButtons({ sheetHeight, onRecenter }: MapButtonsProps) {
 
 const styles = StyleSheet.create({
   toolbar: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
-  windowSwitch: { ...floatingShadow, flex: 1, borderRadius: radii.alertCard },
   buttons: { position: 'absolute', right: spacing.gutter },
 });

@@ -13,11 +13,10 @@ interface MiniMapProps {
   lon: number;
   threatLevel: number;
   isClosed?: boolean;
-  height?: number;
 }
 
 /** A picture of an incident's surroundings. Touches pass through it to its parent. */
-export function MiniMap({ lat, lon, threatLevel, isClosed = false, height = 140 }: MiniMapProps) {
+export function MiniMap({ lat, lon, threatLevel, isClosed = false }: MiniMapProps) {
   const { MapSurface } = useServices();
   const cameraRegion = useMemo(() => getRegionAround({ lat, lon }, SPAN_KM), [lat, lon]);
   const marker = {
@@ -28,7 +27,7 @@ export function MiniMap({ lat, lon, threatLevel, isClosed = false, height = 140 
   };
 
   return (
-    <View accessible role="img" aria-label="Map of the incident" style={[styles.frame, { height }]}>
+    <View accessible role="img" aria-label="Map of the incident" style={styles.frame}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <MapSurface label="Mini-map" cameraRegion={cameraRegion} markers={[marker]} />
       </View>
@@ -37,5 +36,5 @@ export function MiniMap({ lat, lon, threatLevel, isClosed = false, height = 140 
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, overflow: 'hidden', pointerEvents: 'none' },
+  frame: { height: 140, borderRadius: radii.card, overflow: 'hidden', pointerEvents: 'none' },
 });

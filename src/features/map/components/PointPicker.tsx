@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Coordinates } from '../../../api/generated/types.gen';
+import { roundCoordinates } from '../../../format/coordinates';
 import { useServices } from '../../../services/DeviceServices';
 import type { MapRegion } from '../../../services/map';
 import { radii } from '../../../theme';
@@ -26,11 +27,6 @@ function getFramingRegion(
   radiusKm = DEFAULT_FRAME_RADIUS_KM,
 ): MapRegion {
   return point ? getRegionAround(point, radiusKm * SPAN_PER_RADIUS) : OVERVIEW_REGION;
-}
-
-/** Five decimals are about one metre. */
-function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
-  return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) };
 }
 
 /** A map on which a tap chooses a point. The camera follows the circle, and a point set elsewhere. */

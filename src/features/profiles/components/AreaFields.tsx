@@ -4,8 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/form/Field';
 import { getFieldError, withForm } from '../../../components/form/useAppForm';
-import { IconTile } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import { IconRow } from '../../../components/IconRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { CountryField } from '../../destinations/components/CountryField';
 import { useLocation } from '../../location/useLocation';
@@ -37,12 +36,9 @@ function CurrentLocationNotice() {
   }
   return (
     <Card>
-      <Row gap={12}>
-        <IconTile name="crosshairs-gps" />
-        <Column flex={1}>
-          <LastLocationNote />
-        </Column>
-      </Row>
+      <IconRow icon="crosshairs-gps">
+        <LastLocationNote />
+      </IconRow>
     </Card>
   );
 }

@@ -1,6 +1,4 @@
-import { Column, Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { Toggle } from '../../../components/Toggle';
+import { ToggleRow } from '../../../components/ToggleRow';
 import { describeMatchCount } from '../descriptions';
 import type { ProfileFormValues } from '../profileForm';
 import { useMatchCount } from '../useMatchCount';
@@ -17,17 +15,15 @@ interface EnabledFieldProps {
 
 export function EnabledField({ values, onChange }: EnabledFieldProps) {
   const matchCount = useMatchCount(values);
+  const hint =
+    typeof matchCount === 'number' ? describeMatchCount(matchCount) : HINT_BY_STATUS[matchCount];
   return (
-    <Row gap={12}>
-      <Column flex={1}>
-        <Text variant="bodyStrong">Enabled</Text>
-        <Text variant="metadata">
-          {typeof matchCount === 'number'
-            ? describeMatchCount(matchCount)
-            : HINT_BY_STATUS[matchCount]}
-        </Text>
-      </Column>
-      <Toggle label="Enabled" value={values.enabled} onChange={onChange} />
-    </Row>
+    <ToggleRow
+      isCompact
+      title="Enabled"
+      subtitle={hint}
+      value={values.enabled}
+      onChange={onChange}
+    />
   );
 }

@@ -4,7 +4,7 @@ import type { CitySummary, Coordinates } from '../../../api/generated/types.gen'
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { formatCoordinates } from '../../../format/text';
+import { formatCoordinates } from '../../../format/coordinates';
 import { radii, useTheme } from '../../../theme';
 import { DestinationPickerSheet } from '../../destinations/components/DestinationPickerSheet';
 import { useListCitiesQuery } from '../../destinations/endpoints';

@@ -2,7 +2,7 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useSelector } from '@tanstack/react-form';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { CONNECTION_REQUIRED_MESSAGE, describeError } from '../../../api/errors';
+import { CONNECTION_REQUIRED_MESSAGE } from '../../../api/errors';
 import type { Profile } from '../../../api/generated/types.gen';
 import { Banner, ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -12,12 +12,12 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useIsOnline } from '../../../store/hooks';
 import { useLocation } from '../../location/useLocation';
-import { PROFILE_LIMIT_MESSAGE } from '../descriptions';
+import { describeProfileError } from '../descriptions';
 import { useCreateProfileMutation, useUpdateProfileMutation } from '../endpoints';
 import {
+  buildCriteria,
   MAX_NAME_LENGTH,
   profileFormOptions,
-  toCriteria,
   type ProfileFormValues,
 } from '../profileForm';
 import { useProfileActions } from '../useProfileActions';
@@ -44,7 +44,7 @@ export function ProfileForm({ header, initialValues, profile }: ProfileFormProps
   const [isFinished, setIsFinished] = useState(false);
 
   async function saveProfile(values: ProfileFormValues) {
-    const fields = { name: values.name.trim(), enabled: values.enabled, ...toCriteria(values) };
+    const fields = { name: values.name.trim(), enabled: values.enabled, ...buildCriteria(values) };
     const { error } = await (profile
       ? updateProfile({ id: profile.id, ...fields })
       : createProfile(fields));
@@ -76,11 +76,7 @@ export function ProfileForm({ header, initialValues, profile }: ProfileFormProps
       {!isOnline && (
         <Banner tone="caution" icon="cloud-off-outline" message={CONNECTION_REQUIRED_MESSAGE} />
       )}
-      {isOnline && saveError && (
-        <ErrorBanner
-          message={describeError(saveError, { profile_limit_reached: PROFILE_LIMIT_MESSAGE })}
-        />
-      )}
+      {isOnline && saveError && <ErrorBanner message={describeProfileError(saveError)} />}
       <form.SubmitButton label="Save" isDisabled={!isOnline || isDeleting || isFinished} />
     </form.AppForm>
   );

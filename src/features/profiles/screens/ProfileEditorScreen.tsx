@@ -10,11 +10,11 @@ import { Skeleton, SkeletonBlock } from '../../../components/states/Skeleton';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetCountryQuery } from '../../destinations/endpoints';
 import { ProfileForm } from '../components/ProfileForm';
-import { useListProfilesQuery } from '../endpoints';
+import { useLoadedProfilesQuery } from '../endpoints';
 import {
+  getProfileValues,
   MAX_NAME_LENGTH,
   NEW_PROFILE_VALUES,
-  toFormValues,
   type ProfileFormValues,
 } from '../profileForm';
 
@@ -45,7 +45,7 @@ function FormSkeleton() {
 }
 
 function SavedProfileEditor({ profileId, onClose }: { profileId: string; onClose: () => void }) {
-  const query = useListProfilesQuery(undefined, { refetchOnMountOrArgChange: false });
+  const query = useLoadedProfilesQuery();
   // The form keeps its first copy, because a save or a deletion changes the list before it succeeds.
   const [profile, setProfile] = useState<Profile>();
   const listedProfile = query.data?.items.find(({ id }) => id === profileId);
@@ -53,7 +53,9 @@ function SavedProfileEditor({ profileId, onClose }: { profileId: string; onClose
 
   const header = <Header leading="close" title="Edit alert profile" />;
   if (profile)
-    return <ProfileForm header={header} profile={profile} initialValues={toFormValues(profile)} />;
+    return (
+      <ProfileForm header={header} profile={profile} initialValues={getProfileValues(profile)} />
+    );
   return (
     <Screen header={header}>
       <ScrollContent>

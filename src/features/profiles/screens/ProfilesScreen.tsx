@@ -12,7 +12,7 @@ import {
 } from '../../../components/states/QueryState';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ProfileCard, ProfileCardsSkeleton } from '../components/ProfileCard';
-import { PROFILE_LIMIT_MESSAGE } from '../descriptions';
+import { NO_PROFILES_MESSAGE, PROFILE_LIMIT_MESSAGE } from '../descriptions';
 import { PROFILES_URL, useListProfilesQuery } from '../endpoints';
 import { useProfileActions } from '../useProfileActions';
 
@@ -52,7 +52,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           <EmptyState
             icon="radar"
             title="No alert profiles yet"
-            message="Choose the places and threat levels you want to hear about."
+            message={NO_PROFILES_MESSAGE}
             action={{ label: 'New profile', icon: 'plus', onPress: openEditor }}
           />
         ) : (

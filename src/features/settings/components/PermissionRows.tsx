@@ -1,17 +1,15 @@
 import { useWindowDimensions } from 'react-native';
-import { IconTile, type IconName } from '../../../components/Icon';
+import { Chevron, IconTile, type IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { formatRecentTime } from '../../../format/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { MIN_REGULAR_WINDOW_WIDTH, useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useServices } from '../../../services/DeviceServices';
 import { useTimeZone } from '../../../store/hooks';
 import { useTheme } from '../../../theme';
 import { useLocation } from '../../location/useLocation';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
-
-/** Below this width, at 100% text size, a chevron replaces the action's label. */
-const MIN_LABELLED_WIDTH = 360;
 
 interface PermissionRowProps {
   title: string;
@@ -31,7 +29,9 @@ function PermissionRow({
 }: PermissionRowProps) {
   const { links } = useServices();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow(
+    MIN_REGULAR_WINDOW_WIDTH * useWindowDimensions().fontScale,
+  );
   const actionLabel = (
     <Text variant="metadataStrong" color={colors.primary}>
       {onRequest ? 'Allow' : 'Open settings'}
@@ -43,7 +43,7 @@ function PermissionRow({
       title={title}
       subtitle={isGranted ? grantedText : 'Not allowed'}
       leading={<IconTile name={icon} tone={isGranted ? 'success' : 'warning'} />}
-      trailing={width / fontScale >= MIN_LABELLED_WIDTH ? actionLabel : undefined}
+      trailing={isNarrowWindow ? <Chevron /> : actionLabel}
       onPress={onRequest ?? links.openSystemSettings}
     />
   );

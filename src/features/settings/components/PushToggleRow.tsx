@@ -1,12 +1,9 @@
 import { describeError } from '../../../api/errors';
 import { IconTile } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/ToastProvider';
-import { Toggle } from '../../../components/Toggle';
+import { ToggleRow } from '../../../components/ToggleRow';
 import { useAccount } from '../../account/AccountProvider';
 import { useGetAccountQuery, useUpdateAccountMutation } from '../../account/endpoints';
-
-const LABEL = 'Push alerts';
 
 export function PushToggleRow() {
   const { user } = useAccount();
@@ -27,11 +24,12 @@ export function PushToggleRow() {
   }
 
   return (
-    <ListRow
-      title={LABEL}
+    <ToggleRow
+      title="Push alerts"
       subtitle={isEnabled ? undefined : 'Off on all your phones'}
       leading={<IconTile name="bell-ring-outline" />}
-      trailing={<Toggle label={LABEL} value={isEnabled} onChange={handleChange} />}
+      value={isEnabled}
+      onChange={handleChange}
     />
   );
 }

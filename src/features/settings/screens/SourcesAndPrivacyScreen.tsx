@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Card, ListCard } from '../../../components/Card';
 import { Header } from '../../../components/Header';
-import { Icon, IconTile } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
+import { IconRow } from '../../../components/IconRow';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { RiskChip } from '../../../components/RiskChip';
@@ -26,13 +27,10 @@ function StatementCard({ statements }: { statements: Statement[] }) {
   return (
     <Card style={styles.card}>
       {statements.map(({ icon, title, text }) => (
-        <Row key={title} gap={12} align="flex-start">
-          <IconTile name={icon} />
-          <Column flex={1}>
-            <Text variant="bodyStrong">{title}</Text>
-            <Text color={colors.secondaryText}>{text}</Text>
-          </Column>
-        </Row>
+        <IconRow key={title} icon={icon} align="flex-start">
+          <Text variant="bodyStrong">{title}</Text>
+          <Text color={colors.secondaryText}>{text}</Text>
+        </IconRow>
       ))}
     </Card>
   );

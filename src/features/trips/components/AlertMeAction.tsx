@@ -1,32 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeError } from '../../../api/errors';
 import type { Trip } from '../../../api/generated/types.gen';
+import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/ToastProvider';
 import { getLevelName } from '../../../format/levels';
-import { useListCountriesQuery } from '../../destinations/endpoints';
+import { formatList } from '../../../format/text';
+import { useLoadedCountriesQuery } from '../../destinations/endpoints';
 import { useCountryNames } from '../../destinations/useCountryNames';
 import {
   useCreateProfileMutation,
-  useListProfilesQuery,
+  useLoadedProfilesQuery,
   useUpdateProfileMutation,
 } from '../../profiles/endpoints';
-import { formatList } from '../formatList';
 import { buildTripProfile, planTripAlerts, TRIP_MIN_THREAT, type AlertPlan } from '../tripProfiles';
 import { useProfileChange } from '../useProfileChange';
-import { CompletedAction, TripAction } from './TripAction';
 
 export function AlertMeAction({ trip }: { trip: Trip }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
   const { showError } = useToast();
   const getCountryName = useCountryNames();
-  const countryQuery = useListCountriesQuery(undefined, { refetchOnMountOrArgChange: false });
-  const {
-    data: profileList,
-    error,
-    isFetching,
-  } = useListProfilesQuery(undefined, { refetchOnMountOrArgChange: false });
+  const countryQuery = useLoadedCountriesQuery();
+  const { data: profileList, error, isFetching } = useLoadedProfilesQuery();
   const [createProfile] = useCreateProfileMutation();
   const [updateProfile] = useUpdateProfileMutation();
   const { submitChange, isConfirming, isSending } = useProfileChange();
@@ -69,12 +65,17 @@ export function AlertMeAction({ trip }: { trip: Trip }) {
   }
 
   if (plan && !includedNames && !excludedNames) {
-    return <CompletedAction icon="bell-check-outline" label="Alerts set" />;
+    return (
+      <Button variant="success" isCompact isFlexible icon="bell-check-outline" label="Alerts set" />
+    );
   }
   // The plan needs the current profiles, and a new profile needs its country's name.
   const isPreparing = isFetching || countryQuery.isLoading;
   return (
-    <TripAction
+    <Button
+      variant="tonal"
+      isCompact
+      isFlexible
       icon="bell-plus-outline"
       label="Alert me"
       isDisabled={isConfirming}

@@ -1,8 +1,8 @@
 import type { Profile } from '../../../api/generated/types.gen';
+import { Button } from '../../../components/Button';
+import { formatList } from '../../../format/text';
 import { useDeleteProfileMutation } from '../../profiles/endpoints';
-import { formatList } from '../formatList';
 import { useProfileChange } from '../useProfileChange';
-import { TripAction } from './TripAction';
 
 export function RemoveAlertsAction({ profiles }: { profiles: Profile[] }) {
   const [deleteProfile] = useDeleteProfileMutation();
@@ -23,7 +23,10 @@ export function RemoveAlertsAction({ profiles }: { profiles: Profile[] }) {
   }
 
   return (
-    <TripAction
+    <Button
+      variant="tonal"
+      isCompact
+      isFlexible
       icon="bell-off-outline"
       label="Remove trip alerts"
       isDisabled={isConfirming}

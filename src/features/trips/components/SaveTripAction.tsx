@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { selectIsPageSaved } from '../../../api/cacheIndex';
 import type { Trip } from '../../../api/generated/types.gen';
+import { Button } from '../../../components/Button';
 import { useToast } from '../../../components/ToastProvider';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { DestinationReference } from '../../destinations/destination';
 import { downloadPage, getPageUrl } from '../../destinations/offlinePages';
 import { listTripCities, listTripCountryCodes } from '../trips';
-import { CompletedAction, TripAction } from './TripAction';
 
 function listTripPages(trip: Trip): DestinationReference[] {
   return [
@@ -41,10 +41,22 @@ export function SaveTripAction({ trip }: { trip: Trip }) {
     setCurrentPageIndex(null);
   }
 
-  if (isSaved) return <CompletedAction icon="check-circle-outline" label="Saved offline" />;
+  if (isSaved)
+    return (
+      <Button
+        variant="success"
+        isCompact
+        isFlexible
+        icon="check-circle-outline"
+        label="Saved offline"
+      />
+    );
   const isBusy = currentPageIndex !== null;
   return (
-    <TripAction
+    <Button
+      variant="tonal"
+      isCompact
+      isFlexible
       icon="download-outline"
       label={isBusy ? `Saving ${currentPageIndex + 1} of ${pages.length}` : 'Save for offline'}
       isBusy={isBusy}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Trip } from '../../../api/generated/types.gen';
 import { Column } from '../../../components/Layout';
-import { ScrollContent, useScrollProps } from '../../../components/ScrollContent';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../theme';
 import { Itinerary } from './Itinerary';
 import { TripCard } from './TripCard';
@@ -17,11 +17,10 @@ interface TripListProps {
 }
 
 export function TripList({ trips, now, emptyState, renderActions, onRefresh }: TripListProps) {
-  const scrollProps = useScrollProps(onRefresh);
   if (trips.length === 0) return <ScrollContent onRefresh={onRefresh}>{emptyState}</ScrollContent>;
 
   return (
-    <FlashList
+    <VirtualList
       data={trips}
       keyExtractor={({ id }) => id}
       renderItem={({ item: trip }) => (
@@ -31,8 +30,7 @@ export function TripList({ trips, now, emptyState, renderActions, onRefresh }: T
           <Itinerary segments={trip.segments} />
         </Column>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...scrollProps}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -1,6 +1,6 @@
-import { Input } from '../../../components/form/Input';
-import { IconButton } from '../../../components/IconButton';
-import { useTheme } from '../../../theme';
+import { useTheme } from '../../theme';
+import { IconButton } from '../IconButton';
+import { Input } from './Input';
 
 interface SearchInputProps {
   label: string;

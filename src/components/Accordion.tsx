@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Icon } from '../../../components/Icon';
-import { Column } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { spacing, useTheme } from '../../../theme';
+import { spacing, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface AccordionProps {
   title: string;

@@ -1,18 +1,23 @@
 import { useEffect, useRef } from 'react';
-import type { AlertListQuery } from './useAlertList';
+
+interface PagedQuery {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => unknown;
+}
 
 /** RTK Query ignores `fetchNextPage` during a refetch, so the returned function defers it. */
-export function useNextPageLoader({ hasNextPage, isFetching, fetchNextPage }: AlertListQuery) {
+export function useNextPageLoader({ hasNextPage, isFetching, fetchNextPage }: PagedQuery) {
   const isDeferredRef = useRef(false);
 
   useEffect(() => {
     if (isFetching || !isDeferredRef.current) return;
     isDeferredRef.current = false;
-    if (hasNextPage) void fetchNextPage();
+    if (hasNextPage) fetchNextPage();
   }, [isFetching, hasNextPage, fetchNextPage]);
 
   return () => {
     if (isFetching) isDeferredRef.current = true;
-    else if (hasNextPage) void fetchNextPage();
+    else if (hasNextPage) fetchNextPage();
   };
 }

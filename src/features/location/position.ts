@@ -1,9 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
-import type { Coordinates, StoredLocation } from '../../api/generated/types.gen';
-import { vStoredLocation } from '../../api/generated/valibot.gen';
+import type { Coordinates } from '../../api/generated/types.gen';
 import type { Permission } from '../../services/permission';
-import { persistSlice } from '../../store/persistSlice';
 import { sessionEnded } from '../../store/session';
 
 interface PositionState {
@@ -40,31 +37,3 @@ export const positionSlice = createSlice({
 });
 
 export const { permissionRead, positionRequested, positionRequestEnded } = positionSlice.actions;
-
-const serverLocationSchema = v.object({
-  storedLocation: v.optional(vStoredLocation),
-  uploadedAtMs: v.optional(v.number()),
-  /** True once the server has confirmed a deletion, until the next upload starts. */
-  isDeleted: v.boolean(),
-});
-
-const initialServerLocation: v.InferOutput<typeof serverLocationSchema> = { isDeleted: false };
-
-/** What the server holds. It survives a restart, and so does the upload interval. */
-const serverLocationSlice = createSlice({
-  name: 'serverLocation',
-  initialState: initialServerLocation,
-  reducers: {
-    uploadStarted(state) {
-      state.isDeleted = false;
-    },
-    locationUploaded: (
-      _state,
-      { payload }: PayloadAction<{ storedLocation: StoredLocation; uploadedAtMs: number }>,
-    ) => ({ ...payload, isDeleted: false }),
-    locationDeleted: () => ({ isDeleted: true }),
-  },
-});
-
-export const { uploadStarted, locationUploaded, locationDeleted } = serverLocationSlice.actions;
-export const serverLocationReducer = persistSlice(serverLocationSlice, serverLocationSchema);

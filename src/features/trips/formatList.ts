@@ -1,4 +1,0 @@
-/** For example, "Kenya, Rwanda and Uganda". Hermes has no Intl.ListFormat. */
-export function formatList(items: string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}
