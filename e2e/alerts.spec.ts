@@ -2,6 +2,7 @@ import { createTestUser } from '../server/test/factories/accounts.js';
 import { fetchAlertPage } from '../server/test/factories/alerts.js';
 import { publishTestIncident, updateTestIncident } from '../server/test/factories/incidents.js';
 import { createTestProfile, NAIROBI } from '../server/test/factories/profiles.js';
+import { createTestAnalyst } from './support/analyst.js';
 import { expect, test } from './support/fixtures.js';
 import type { E2eServer } from './support/server.js';
 
@@ -14,7 +15,7 @@ const READ_ROW = /^Protest blocks roads/;
 async function createTravellerAndAnalyst(server: E2eServer) {
   const traveller = await createTestUser(server);
   await createTestProfile(traveller, { ...NAIROBI, radiusKm: 50, minThreat: 3 });
-  return { traveller, analyst: await createTestUser(server, { role: 'analyst' }) };
+  return { traveller, analyst: await createTestAnalyst(server) };
 }
 
 test('acceptance 1: offers to create a profile when there is none', async ({ server, phone }) => {

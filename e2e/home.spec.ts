@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createTestOrganisation, createTestUser } from '../server/test/factories/accounts.js';
 import { publishTestIncident } from '../server/test/factories/incidents.js';
+import { createTestAnalyst } from './support/analyst.js';
 import { expect, test } from './support/fixtures.js';
 import type { E2eServer } from './support/server.js';
 
@@ -61,7 +62,7 @@ test("opens the current country's page from the risk card", async ({ page, phone
 });
 
 test('lists an incident from before the arrival under Near you', async ({ phone, server }) => {
-  const analyst = await createTestUser(server, { role: 'analyst' });
+  const analyst = await createTestAnalyst(server);
   await publishTestIncident(analyst, { title: 'Road closed', lat: -1.386, lon: 36.817 });
   const { token } = await createTestUser(server);
 

@@ -1,6 +1,7 @@
 import { createTestUser } from '../server/test/factories/accounts.js';
 import { publishTestIncident } from '../server/test/factories/incidents.js';
 import { createTestProfile } from '../server/test/factories/profiles.js';
+import { createTestAnalyst } from './support/analyst.js';
 import { expect, test } from './support/fixtures.js';
 import { swipeElement } from './support/swipe.js';
 
@@ -11,7 +12,7 @@ test('acceptance 10: shows pins with no user dot, and "Location off", when locat
 }) => {
   const traveller = await createTestUser(server);
   await createTestProfile(traveller, { areaType: 'current_location' });
-  await publishTestIncident(await createTestUser(server, { role: 'analyst' }));
+  await publishTestIncident(await createTestAnalyst(server));
   await phone.launch({
     token: traveller.token,
     locationPermission: 'denied',
@@ -29,7 +30,7 @@ test('acceptance 10: shows pins with no user dot, and "Location off", when locat
 });
 
 test('opens an incident by zooming into its cluster', async ({ server, phone }) => {
-  const analyst = await createTestUser(server, { role: 'analyst' });
+  const analyst = await createTestAnalyst(server);
   await publishTestIncident(analyst);
   await publishTestIncident(analyst, { title: 'Flooding', advice: 'Use the bypass.', lon: 36.93 });
   await phone.launch({ token: (await createTestUser(server)).token });
@@ -42,7 +43,7 @@ test('opens an incident by zooming into its cluster', async ({ server, phone }) 
 });
 
 test('expands the incident list when it is dragged up', async ({ server, phone }) => {
-  await publishTestIncident(await createTestUser(server, { role: 'analyst' }));
+  await publishTestIncident(await createTestAnalyst(server));
   await phone.launch({ token: (await createTestUser(server)).token });
   await phone.openMenuItem('Map');
   const sheetHeader = phone.getButton('1 incident in view');

@@ -2,12 +2,13 @@ import { createTestUser } from '../server/test/factories/accounts.js';
 import { fetchAlertPage } from '../server/test/factories/alerts.js';
 import { publishTestIncident } from '../server/test/factories/incidents.js';
 import { createTestProfile, MOMBASA } from '../server/test/factories/profiles.js';
+import { createTestAnalyst } from './support/analyst.js';
 import { expect, test } from './support/fixtures.js';
 import { swipeElement } from './support/swipe.js';
 
 test('acceptance 4: creates no alert for a profile deleted by swipe', async ({ server, phone }) => {
   const traveller = await createTestUser(server);
-  const analyst = await createTestUser(server, { role: 'analyst' });
+  const analyst = await createTestAnalyst(server);
   await createTestProfile(traveller, { name: 'Nairobi office' });
   await phone.launch({ token: traveller.token, notificationPermission: 'granted' });
   await phone.openMenuItem('Alert Profiles');
@@ -25,7 +26,7 @@ test('acceptance 4: creates no alert for a profile deleted by swipe', async ({ s
 
 test('alerts for a point profile placed on the map', async ({ server, phone, page }) => {
   const traveller = await createTestUser(server);
-  const analyst = await createTestUser(server, { role: 'analyst' });
+  const analyst = await createTestAnalyst(server);
   await phone.launch({ token: traveller.token, notificationPermission: 'granted' });
   await phone.openMenuItem('Alert Profiles');
 
@@ -50,7 +51,7 @@ test('alerts for a point profile placed on the map', async ({ server, phone, pag
 
 test('recounts the past alerts when the radius grows', async ({ server, phone, page }) => {
   const traveller = await createTestUser(server);
-  const analyst = await createTestUser(server, { role: 'analyst' });
+  const analyst = await createTestAnalyst(server);
   await publishTestIncident(analyst);
   await publishTestIncident(analyst, MOMBASA);
   await createTestProfile(traveller, { name: 'Nairobi office' });

@@ -1,16 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { buildAlert, buildIncident, buildProfile } from '../dev/fake-api/builders';
 import { buildPushText } from '../dev/fake-api/routes/incidents';
 import type { Incident } from '../src/api/generated/types.gen';
-import { createTestApp } from './app';
+import { createTestApp, findButton, type AppSetup } from './app';
 
 type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
 /** A phone with a profile and permission for notifications. */
-export async function createRecipientApp(setup?: Parameters<typeof createTestApp>[0]) {
-  const app = await createTestApp({ profiles: [buildProfile()], ...setup });
-  app.services.notifications.permission.status = 'granted';
-  return app;
+export function createRecipientApp(setup?: AppSetup) {
+  return createTestApp({ profiles: [buildProfile()], notificationPermission: 'granted', ...setup });
 }
 
 /** Stores an incident revision and its unread alert. Returns its socket event and push, unsent. */
@@ -34,7 +32,7 @@ export function storeTestAlert({ api, user }: TestApp, overrides: Partial<Incide
 
 /** Waits until the socket is open and the app has the server's list of alerts. */
 export async function waitUntilConnected({ api, services }: TestApp): Promise<void> {
-  await screen.findByRole('button', { name: 'Open menu' });
+  await findButton('Open menu');
   await waitFor(() => expect(api.socketServer.sockets.sockets.size).toBe(1));
   await waitFor(() => expect(api.listRequests('GET /alerts').length).toBeGreaterThan(1));
   await waitFor(() => expect(services.notifications.setBadgeCount).toHaveBeenCalled());

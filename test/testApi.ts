@@ -27,13 +27,13 @@ export async function startTestApi(user: FakeUser, content: FakeContent) {
     users: [user],
     userByToken: new Map([[TEST_TOKEN, user]]),
   };
-  const requests: { route: string; body: unknown; headers: object }[] = [];
+  const requests: { route: string; body: unknown }[] = [];
   const overrides = new Map<string, RequestHandler>();
 
   const interceptRequest: RequestHandler = (request, response, next) => {
     if (!network.isInternetReachable) return request.socket.destroy();
     const route = `${request.method} ${request.path}`;
-    requests.push({ route, body: request.body, headers: request.headers });
+    requests.push({ route, body: request.body });
     const override = overrides.get(route);
     return override ? override(request, response, next) : next();
   };
@@ -48,6 +48,13 @@ export async function startTestApi(user: FakeUser, content: FakeContent) {
     overrideRoute: (route: Route, handler: RequestHandler) => overrides.set(route, handler),
     failRoute: (route: Route, status = 500, code = 'internal_error') =>
       overrides.set(route, (_request, _response, next) => next(new FakeApiError(status, code))),
+    /** Holds requests to `route` until the returned function is called. */
+    holdRoute(route: Route): () => void {
+      let releaseRequests = () => {};
+      const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+      overrides.set(route, (_request, _response, next) => release.then(next));
+      return releaseRequests;
+    },
     restoreRoute: (route: Route) => overrides.delete(route),
   };
 }

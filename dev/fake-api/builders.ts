@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  Account,
-  Alert,
-  Incident,
-  Profile,
-  Trip,
-  TripSegment,
-} from '../../src/api/generated/types.gen';
+import type { Account, Alert, Incident, Profile } from '../../src/api/generated/types.gen';
 
 const DEFAULT_TIME = '2027-03-14T06:12:00.000Z';
 
@@ -94,32 +87,6 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     radiusKm: null,
     minThreat: 3,
     enabled: true,
-    ...overrides,
-  };
-}
-
-export function buildSegment(overrides: Partial<TripSegment> = {}): TripSegment {
-  return {
-    type: 'flight',
-    fromText: 'London',
-    toText: 'Nairobi',
-    startAt: '2099-03-12T10:05:00.000Z',
-    endAt: '2099-03-12T18:40:00.000Z',
-    cityId: overrides.city?.id ?? null,
-    city: null,
-    originCity: null,
-    ...overrides,
-  };
-}
-
-export function buildTrip(overrides: Partial<Trip> = {}): Trip {
-  return {
-    id: randomUUID(),
-    title: 'East Africa supplier visits',
-    startDate: '2099-03-12',
-    endDate: '2099-03-18',
-    activeUntil: '2099-03-18T21:00:00.000Z',
-    segments: [buildSegment()],
     ...overrides,
   };
 }

@@ -9,18 +9,12 @@ import type {
 import demoAccounts from '../demo-data/accounts.json';
 import demoIncidents from '../demo-data/incidents.json';
 import demoTraveller from '../demo-data/traveller.json';
-import {
-  buildAccount,
-  buildAlert,
-  buildIncident,
-  buildProfile,
-  buildSegment,
-  buildTrip,
-} from './builders';
+import { buildAccount, buildAlert, buildIncident, buildProfile } from './builders';
 import { buildCity, buildCountry } from './destinationBuilders';
 import destinations from './destinations.json';
 import { findCountryName } from './routes/destinations';
 import { buildFakeUser, type FakeState } from './state';
+import { buildSegment, buildTrip } from './tripBuilders';
 
 function getTimeFromNow(hours: number): string {
   return new Date(Date.now() + hours * 3_600_000).toISOString();

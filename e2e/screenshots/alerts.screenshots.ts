@@ -1,6 +1,7 @@
 import { createTestUser } from '../../server/test/factories/accounts.js';
 import { publishTestIncident, updateTestIncident } from '../../server/test/factories/incidents.js';
 import { createTestProfile } from '../../server/test/factories/profiles.js';
+import { createTestAnalyst } from '../support/analyst.js';
 import { failRequests, holdRequests } from './faults.js';
 import { expect, test } from './fixtures.js';
 
@@ -55,7 +56,7 @@ test('alerts with no content', async ({ server, page, phone, captureScreen }) =>
 
 test('an alert with the longest text', async ({ server, phone, captureScreen }) => {
   const traveller = await createTestUser(server);
-  const analyst = await createTestUser(server, { role: 'analyst' });
+  const analyst = await createTestAnalyst(server);
   const kinshasa = { lat: -4.3217, lon: 15.3126 };
   const profile = await createTestProfile(traveller, {
     ...kinshasa,
@@ -104,7 +105,7 @@ test('an incident with no content', async ({ launchDemo, page, phone, captureScr
 for (const closureReason of ['resolved', 'retracted'] as const) {
   test(`a ${closureReason} incident`, async ({ server, phone, captureScreen }) => {
     const traveller = await createTestUser(server);
-    const analyst = await createTestUser(server, { role: 'analyst' });
+    const analyst = await createTestAnalyst(server);
     await createTestProfile(traveller);
     const incident = await publishTestIncident(analyst);
     await server.waitUntilIdle();

@@ -5,6 +5,11 @@ import { createDemoToken } from '../support/demo.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
 import type { DeviceSettings } from '../support/phone.js';
 
+export const PERMISSIONS_GRANTED: DeviceSettings = {
+  locationPermission: 'granted',
+  notificationPermission: 'granted',
+};
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_SETTLE_MS = 400;
 /** Limits a run to the captures whose names match. */

@@ -1,11 +1,10 @@
 import { failRequests, holdRequests } from './faults.js';
-import { expect, test } from './fixtures.js';
+import { expect, PERMISSIONS_GRANTED, test } from './fixtures.js';
 
-const GRANTED = { locationPermission: 'granted', notificationPermission: 'granted' } as const;
 const HOME_DATA_PATH = /^\/(countries|incidents\/nearby)$/;
 
 test('home with content', async ({ launchDemo, page, phone, captureScreen }) => {
-  await launchDemo('traveller@example.com', GRANTED);
+  await launchDemo('traveller@example.com', PERMISSIONS_GRANTED);
   await expect(phone.getText(/km away/).first()).toBeVisible();
   await captureScreen('home');
 
@@ -23,7 +22,7 @@ test('home with content', async ({ launchDemo, page, phone, captureScreen }) => 
 test('home while loading and failing', async ({ launchDemo, page, phone, captureScreen }) => {
   await failRequests(page, HOME_DATA_PATH);
   const releaseRequests = await holdRequests(page, HOME_DATA_PATH);
-  await launchDemo('traveller@example.com', GRANTED);
+  await launchDemo('traveller@example.com', PERMISSIONS_GRANTED);
   await expect(phone.getText(/^Nairobi, /)).toBeVisible();
   await captureScreen('home-loading');
 
@@ -47,13 +46,13 @@ test('home with no entitlement or location', async ({ launchDemo, phone, capture
 });
 
 test('home at sea', async ({ launchDemo, phone, captureScreen }) => {
-  await launchDemo('new@example.com', { ...GRANTED, position: '-20,-20' });
+  await launchDemo('new@example.com', { ...PERMISSIONS_GRANTED, position: '-20,-20' });
   await expect(phone.getText('Nothing reported nearby')).toBeVisible();
   await captureScreen('home-at-sea');
 });
 
 test('home with the longest text', async ({ launchDemo, phone, captureScreen }) => {
-  await launchDemo('no-number@example.com', { ...GRANTED, position: '-4.4,15.3' });
+  await launchDemo('no-number@example.com', { ...PERMISSIONS_GRANTED, position: '-4.4,15.3' });
   await expect(phone.getButton(/^Country risk/)).toBeVisible();
   await captureScreen('home-longest-text');
 });

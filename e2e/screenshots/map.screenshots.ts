@@ -1,11 +1,10 @@
 import { failRequests, holdRequests } from './faults.js';
-import { expect, test } from './fixtures.js';
+import { expect, PERMISSIONS_GRANTED, test } from './fixtures.js';
 
 const TRAVELLER = 'traveller@example.com';
-const GRANTED = { locationPermission: 'granted', notificationPermission: 'granted' } as const;
 
 test('map content', async ({ launchDemo, phone, captureScreen }) => {
-  await launchDemo(TRAVELLER, GRANTED);
+  await launchDemo(TRAVELLER, PERMISSIONS_GRANTED);
   await phone.openMenuItem('Map');
   await expect(phone.getButton(/\d+ incidents in view/)).toBeVisible();
   await captureScreen('map');
@@ -20,7 +19,7 @@ test('map content', async ({ launchDemo, phone, captureScreen }) => {
 });
 
 test('map without location', async ({ launchDemo, phone, captureScreen }) => {
-  await launchDemo(TRAVELLER, { ...GRANTED, locationPermission: 'denied' });
+  await launchDemo(TRAVELLER, { ...PERMISSIONS_GRANTED, locationPermission: 'denied' });
   await phone.openMenuItem('Map');
   const sheetHeader = phone.getButton(/\d+ incidents in view/);
   await expect(sheetHeader).toBeVisible();
@@ -41,7 +40,7 @@ test('map without location', async ({ launchDemo, phone, captureScreen }) => {
 
 test('map without incidents', async ({ launchDemo, server, phone, page, captureScreen }) => {
   await server.database.deleteFrom('incidents').execute();
-  await launchDemo(TRAVELLER, { ...GRANTED, position: 'none' });
+  await launchDemo(TRAVELLER, { ...PERMISSIONS_GRANTED, position: 'none' });
   const restoreRequests = await failRequests(page, /^\/incidents$/);
   const releaseRequests = await holdRequests(page, /^\/incidents$/);
   await phone.openMenuItem('Map');

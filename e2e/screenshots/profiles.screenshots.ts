@@ -2,13 +2,12 @@ import { createTestUser } from '../../server/test/factories/accounts.js';
 import { createTestProfile } from '../../server/test/factories/profiles.js';
 import { swipeElement } from '../support/swipe.js';
 import { failRequests, holdRequests } from './faults.js';
-import { expect, test } from './fixtures.js';
+import { expect, PERMISSIONS_GRANTED, test } from './fixtures.js';
 
 const TRAVELLER = 'traveller@example.com';
-const GRANTED = { locationPermission: 'granted', notificationPermission: 'granted' } as const;
 
 test('profile list', async ({ launchDemo, phone, page, captureScreen }) => {
-  await launchDemo(TRAVELLER, GRANTED);
+  await launchDemo(TRAVELLER, PERMISSIONS_GRANTED);
   await phone.openMenuItem('Alert Profiles');
   await expect(phone.getText(/^Last location: Nairobi/)).toBeVisible();
   await captureScreen('profiles');
@@ -32,7 +31,7 @@ test('profile list states', async ({ server, phone, page, captureScreen }) => {
   const traveller = await createTestUser(server);
   const restoreRequests = await failRequests(page, /^\/profiles$/);
   const releaseRequests = await holdRequests(page, /^\/profiles$/);
-  await phone.launch({ token: traveller.token, ...GRANTED });
+  await phone.launch({ token: traveller.token, ...PERMISSIONS_GRANTED });
   await phone.openMenuItem('Alert Profiles');
   await captureScreen('profiles-loading');
 
@@ -57,7 +56,7 @@ test('profile limit', async ({ server, phone, captureScreen }) => {
       minThreat: 5,
     });
   }
-  await phone.launch({ token: traveller.token, ...GRANTED });
+  await phone.launch({ token: traveller.token, ...PERMISSIONS_GRANTED });
   await phone.openMenuItem('Alert Profiles');
   await expect(phone.getText('20 of 20')).toBeVisible();
   await captureScreen('profiles-limit');
@@ -80,7 +79,7 @@ test('profile editor', async ({ launchDemo, phone, page, captureScreen }) => {
   await phone.getButton('New profile').click();
   await captureScreen('profile-editor-location-off');
 
-  await phone.changeSettings(GRANTED);
+  await phone.changeSettings(PERMISSIONS_GRANTED);
   await expect(phone.getText(/^Would have sent/)).toBeVisible();
   await captureScreen('profile-editor-location');
 

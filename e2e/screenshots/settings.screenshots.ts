@@ -1,13 +1,10 @@
 import { createTestOrganisation, createTestUser } from '../../server/test/factories/accounts.js';
 import { createTestProfile } from '../../server/test/factories/profiles.js';
 import { failRequests } from './faults.js';
-import { expect, test } from './fixtures.js';
+import { expect, PERMISSIONS_GRANTED, test } from './fixtures.js';
 
 test('settings', async ({ launchDemo, phone, captureScreen }) => {
-  await launchDemo('traveller@example.com', {
-    locationPermission: 'granted',
-    notificationPermission: 'granted',
-  });
+  await launchDemo('traveller@example.com', PERMISSIONS_GRANTED);
   await phone.openMenuItem('Settings');
   await expect(phone.getText(/^Last shared/)).toBeVisible();
   await captureScreen('settings');

@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 10;
 
-/** Drags one finger from the element's centre. A mouse drag would end in a click, which a phone never sends. */
+/** Drags one finger from the element's centre. */
 export async function swipeElement(locator: Locator, { x = 0, y = 0 }): Promise<void> {
   await locator.click({ trial: true });
   const box = await locator.boundingBox();

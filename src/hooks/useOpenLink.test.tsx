@@ -1,21 +1,10 @@
 import { act, renderHookAsync } from '@testing-library/react-native';
-import { createFakeServices } from '../../test/fakes/services';
-import { ConfirmProvider } from '../components/ConfirmProvider';
-import { ToastProvider } from '../components/ToastProvider';
-import { ServicesContext } from '../services/DeviceServices';
+import { createTestProviders } from '../../test/providers';
 import { useOpenLink } from './useOpenLink';
 
 async function renderUseOpenLink() {
-  const services = createFakeServices();
-  const { result } = await renderHookAsync(useOpenLink, {
-    wrapper: ({ children }) => (
-      <ServicesContext value={services}>
-        <ToastProvider>
-          <ConfirmProvider>{children}</ConfirmProvider>
-        </ToastProvider>
-      </ServicesContext>
-    ),
-  });
+  const { services, wrapper } = createTestProviders();
+  const { result } = await renderHookAsync(useOpenLink, { wrapper });
   return { openLink: result.current.openLink, openUrl: services.links.openUrl };
 }
 

@@ -1,21 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import demoAccounts from '../../../dev/demo-data/accounts.json';
 import { buildAccount } from '../../../dev/fake-api/builders';
-import { createTestApp, fillField, launchApp, pressButton } from '../../../test/app';
+import { createTestApp, fillField, launchApp, pressButton, signIn } from '../../../test/app';
 
 const INACTIVE_MESSAGE = "Your organisation's subscription is inactive";
 
 describe('password sign-in', () => {
-  async function submitCredentials(password = demoAccounts.password) {
-    await fillField('E-mail address', ' traveller@example.com ');
-    await fillField('Password', password);
-    await pressButton('Sign in');
-  }
-
   it('opens Home', async () => {
     await launchApp({ isSignedIn: false });
 
-    await submitCredentials();
+    await signIn();
+
+    expect(await screen.findByRole('heading', { name: /Demo Traveller/ })).toBeOnTheScreen();
+  });
+
+  it('ignores spaces around the e-mail address', async () => {
+    await launchApp({ isSignedIn: false });
+
+    await signIn({ email: ' traveller@example.com ' });
 
     expect(await screen.findByRole('heading', { name: /Demo Traveller/ })).toBeOnTheScreen();
   });
@@ -32,7 +33,7 @@ describe('password sign-in', () => {
   it('keeps the typed values after a wrong password', async () => {
     await launchApp({ isSignedIn: false });
 
-    await submitCredentials('a wrong password');
+    await signIn({ password: 'a wrong password' });
 
     await screen.findByText('Incorrect e-mail or password');
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('a wrong password');
@@ -41,7 +42,7 @@ describe('password sign-in', () => {
   it('reports an inactive subscription', async () => {
     await launchApp({ isSignedIn: false, isSubscribed: false });
 
-    await submitCredentials();
+    await signIn();
 
     expect(await screen.findByText(INACTIVE_MESSAGE)).toBeOnTheScreen();
   });

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTestApp, launchApp } from '../../../test/app';
+import { createTestApp, findButton, launchApp, openMenuItem, pressButton } from '../../../test/app';
 import { returnToForeground, setOnline } from '../../../test/device';
 import { TEST_TOKEN } from '../../../test/testApi';
 
-const findHome = () => screen.findByRole('button', { name: 'Open menu' });
-const findSignIn = () => screen.findByRole('button', { name: 'Sign in' });
+const findHome = () => findButton('Open menu');
+const findSignIn = () => findButton('Sign in');
 
 async function readStorageText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -14,7 +14,7 @@ async function readStorageText() {
 it('opens Home from the cache while the server has not answered', async () => {
   const app = await launchApp();
   await findHome();
-  app.api.overrideRoute('GET /me', () => {});
+  app.api.holdRoute('GET /me');
 
   await app.launch();
 
@@ -48,6 +48,35 @@ it('returns to Sign-in when the subscription has lapsed', async () => {
   await findSignIn();
 
   expect(screen.getByText("Your organisation's subscription is inactive")).toBeOnTheScreen();
+});
+
+it.each([200, 401])(
+  'shows the cached page as offline when a portal answers %i with HTML',
+  async (status) => {
+    const { api } = await launchApp();
+    await openMenuItem('Destinations');
+    await pressButton(/^Kenya\./);
+    await screen.findByText('Sample security text for Kenya.');
+    api.overrideRoute('GET /countries/KE', (_request, response) =>
+      response.status(status).send('<html>Hotel Wi-Fi</html>'),
+    );
+
+    await returnToForeground();
+
+    expect(await screen.findByText(/^Offline — last updated/)).toBeOnTheScreen();
+    expect(screen.getByText('Sample security text for Kenya.')).toBeOnTheScreen();
+  },
+);
+
+it('keeps the cache after a failed keychain read', async () => {
+  const app = await launchApp();
+  await findHome();
+  app.services.tokenStorage.getItem.mockRejectedValue(new Error('User interaction is not allowed'));
+
+  await app.launch();
+
+  await screen.findByText('Unlock your phone and try again.');
+  expect(await AsyncStorage.getAllKeys()).toContain('reply:/me');
 });
 
 it('discards a token that the keychain kept across a reinstall', async () => {

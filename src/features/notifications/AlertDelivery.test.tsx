@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import demoAccounts from '../../../dev/demo-data/accounts.json';
 import { createRecipientApp, storeTestAlert, waitUntilConnected } from '../../../test/alerts';
-import { fillField, pressButton } from '../../../test/app';
+import { fillField, pressButton, signIn } from '../../../test/app';
 import { setAppState, setOnline } from '../../../test/device';
 
 jest.mock('expo-haptics');
@@ -16,12 +15,6 @@ async function launchConnectedApp() {
   await app.launch();
   await waitUntilConnected(app);
   return app;
-}
-
-async function signIn() {
-  await fillField('E-mail address', 'traveller@example.com');
-  await fillField('Password', demoAccounts.password);
-  await pressButton('Sign in');
 }
 
 describe('in an open app', () => {

@@ -1,5 +1,11 @@
-import { buildSegment, buildTrip } from '../../../dev/fake-api/builders';
-import { KIGALI, LONDON, NAIROBI, TOKYO } from '../../../test/builders/trips';
+import {
+  buildSegment,
+  buildTrip,
+  KIGALI,
+  LONDON,
+  NAIROBI,
+  TOKYO,
+} from '../../../dev/fake-api/tripBuilders';
 import { describeNextSegment, describeSegment } from './segments';
 
 const flight = buildSegment({

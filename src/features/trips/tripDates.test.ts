@@ -1,4 +1,4 @@
-import { buildTrip } from '../../../dev/fake-api/builders';
+import { buildTrip } from '../../../dev/fake-api/tripBuilders';
 import { describeTripDates, formatDateRange } from './tripDates';
 
 const trip = buildTrip({

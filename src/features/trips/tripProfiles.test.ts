@@ -1,5 +1,5 @@
 import { buildProfile } from '../../../dev/fake-api/builders';
-import { buildTripTo, KIGALI, NAIROBI } from '../../../test/builders/trips';
+import { buildTripTo, KIGALI, NAIROBI } from '../../../dev/fake-api/tripBuilders';
 import { buildTripProfile, listRemovableProfiles, planTripAlerts } from './tripProfiles';
 
 const trip = buildTripTo([NAIROBI, KIGALI, NAIROBI]);

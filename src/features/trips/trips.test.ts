@@ -1,5 +1,11 @@
-import { buildSegment, buildTrip } from '../../../dev/fake-api/builders';
-import { buildTripTo, KIGALI, LONDON, NAIROBI } from '../../../test/builders/trips';
+import {
+  buildSegment,
+  buildTrip,
+  buildTripTo,
+  KIGALI,
+  LONDON,
+  NAIROBI,
+} from '../../../dev/fake-api/tripBuilders';
 import { getTripRiskLevel, isTripActive, listTripCities, partitionTrips } from './trips';
 
 it.each([

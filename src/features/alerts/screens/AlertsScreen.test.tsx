@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createRecipientApp, storeTestAlert, waitUntilConnected } from '../../../../test/alerts';
-import { openMenuItem, pressButton, pressByRole } from '../../../../test/app';
+import { findButton, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
 import { returnToForeground, setOnline } from '../../../../test/device';
 import * as incidentCardModule from '../../incidents/components/IncidentCard';
 
@@ -22,7 +22,7 @@ it('lists only unread alerts under Unread', async () => {
 
   await pressByRole('tab', 'Unread (1)');
 
-  expect(await screen.findByRole('button', { name: UNREAD_ROW })).toBeOnTheScreen();
+  expect(await findButton(UNREAD_ROW)).toBeOnTheScreen();
   expect(screen.queryByText('Airport strike')).not.toBeOnTheScreen();
 });
 
@@ -51,7 +51,7 @@ it('shows the no-profiles message together with earlier alerts', async () => {
 
   await openMenuItem('Alerts');
 
-  expect(await screen.findByRole('button', { name: UNREAD_ROW })).toBeOnTheScreen();
+  expect(await findButton(UNREAD_ROW)).toBeOnTheScreen();
   expect(await screen.findByText('No alert profiles yet — create one')).toBeOnTheScreen();
 });
 
@@ -97,26 +97,39 @@ it('takes the unread count from 1 to 0 when the alert is opened', async () => {
   expect(await screen.findByRole('tab', { name: 'Unread' })).toBeOnTheScreen();
 });
 
-it('keeps a row read after a list reply that predates the read, also after a restart', async () => {
-  const app = await createRecipientApp();
-  const { alert } = storeTestAlert(app);
-  const outdatedAlert = { ...alert };
-  await app.launch();
-  await openMenuItem('Alerts');
-  await readAlert();
-  await waitFor(() => expect(alert.readAt).not.toBeNull());
+describe('a list reply that predates a read', () => {
+  async function receiveOutdatedReply() {
+    const app = await createRecipientApp();
+    const { alert } = storeTestAlert(app);
+    const outdatedAlert = { ...alert };
+    await app.launch();
+    await openMenuItem('Alerts');
+    await readAlert();
+    await waitFor(() => expect(alert.readAt).not.toBeNull());
 
-  const items = [storeTestAlert(app, { title: 'Airport strike' }).alert, outdatedAlert];
-  app.api.overrideRoute('GET /alerts', (_request, response) => {
-    response.json({ items, nextCursor: null, unreadCount: 2 });
+    const items = [storeTestAlert(app, { title: 'Airport strike' }).alert, outdatedAlert];
+    app.api.overrideRoute('GET /alerts', (_request, response) => {
+      response.json({ items, nextCursor: null, unreadCount: 2 });
+    });
+    await returnToForeground();
+    await screen.findByText('Airport strike');
+    return app;
+  }
+
+  it('leaves the row read', async () => {
+    await receiveOutdatedReply();
+
+    expect(screen.getByRole('button', { name: READ_ROW })).toBeOnTheScreen();
   });
-  await returnToForeground();
-  await screen.findByText('Airport strike');
-  expect(screen.getByRole('button', { name: READ_ROW })).toBeOnTheScreen();
 
-  await app.launch();
-  await openMenuItem('Alerts');
-  expect(await screen.findByRole('button', { name: READ_ROW })).toBeOnTheScreen();
+  it('leaves the row read after a restart', async () => {
+    const app = await receiveOutdatedReply();
+
+    await app.launch();
+    await openMenuItem('Alerts');
+
+    expect(await findButton(READ_ROW)).toBeOnTheScreen();
+  });
 });
 
 it('sends an offline read with its revision after a restart and reconnection', async () => {
@@ -124,7 +137,7 @@ it('sends an offline read with its revision after a restart and reconnection', a
   const { alert } = storeTestAlert(app, { revision: 3 });
   await app.launch();
   await openMenuItem('Alerts');
-  await screen.findByRole('button', { name: UNREAD_ROW });
+  await findButton(UNREAD_ROW);
   await setOnline(false);
   await readAlert();
   await app.launch();

@@ -4,6 +4,7 @@ import { buildAccount, buildIncident } from '../../../../dev/fake-api/builders';
 import {
   createTestApp,
   fillField,
+  findButton,
   launchApp,
   openMenuItem,
   pressButton,
@@ -43,7 +44,7 @@ it('shows the actions of an older incident when it is tapped', async () => {
 
   await pressButton(/^Strike/);
 
-  expect(await screen.findByRole('button', { name: 'Update Strike' })).toBeOnTheScreen();
+  expect(await findButton('Update Strike')).toBeOnTheScreen();
 });
 
 it('loads the next page at the end of the list', async () => {

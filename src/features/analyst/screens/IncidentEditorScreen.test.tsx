@@ -3,7 +3,14 @@ import { notificationAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { buildAccount, buildIncident } from '../../../../dev/fake-api/builders';
 import { buildCountry } from '../../../../dev/fake-api/destinationBuilders';
-import { fillField, launchApp, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
+import {
+  fillField,
+  findButton,
+  launchApp,
+  openMenuItem,
+  pressButton,
+  pressByRole,
+} from '../../../../test/app';
 import { returnToForeground, setOnline } from '../../../../test/device';
 import type { Incident } from '../../../api/generated/types.gen';
 
@@ -24,7 +31,7 @@ async function fillDraftFields() {
   await fillField('Title', 'Depot fire');
   await pressByRole('radio', 'Level 4, High');
   await fillField('Latitude', '-4.04, 39.64');
-  await screen.findByRole('button', { name: 'Country: Kenya' });
+  await findButton('Country: Kenya');
 }
 
 async function publishForm() {
@@ -73,14 +80,13 @@ describe('a new incident', () => {
 
   it('keeps text that is typed while a draft is being saved', async () => {
     const { api } = await openEditor();
-    let releaseRequest: (() => void) | undefined;
-    api.overrideRoute('POST /incidents', (_request, _response, next) => (releaseRequest = next));
+    const releaseRequests = api.holdRoute('POST /incidents');
     await fillDraftFields();
     await pressButton('Save draft');
-    await waitFor(() => expect(releaseRequest).toBeDefined());
+    await waitFor(() => expect(api.listRequests('POST /incidents')).toHaveLength(1));
 
     await fillField('Facts', 'A tank is burning.');
-    releaseRequest?.();
+    releaseRequests();
 
     await screen.findByText('Your earlier version was saved as a draft');
     expect(screen.getByLabelText('Facts')).toHaveDisplayValue('A tank is burning.');
@@ -91,7 +97,7 @@ describe('a new incident', () => {
 
     fireEvent.press(screen.getByLabelText('Map'));
 
-    await screen.findByRole('button', { name: 'Country: Kenya' });
+    await findButton('Country: Kenya');
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('-4.05');
     expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('39.66');
   });
@@ -177,7 +183,7 @@ describe('a live incident', () => {
 
     await pressButton('Use theirs: Advice');
 
-    await screen.findByRole('button', { name: 'Use mine: Advice' });
+    await findButton('Use mine: Advice');
     expect(screen.getByLabelText('Advice')).toHaveDisplayValue('Stay indoors.');
   });
 

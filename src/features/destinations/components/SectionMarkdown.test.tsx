@@ -1,21 +1,10 @@
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../../../test/fakes/services';
-import { ConfirmProvider } from '../../../components/ConfirmProvider';
-import { ToastProvider } from '../../../components/ToastProvider';
-import { ServicesContext } from '../../../services/DeviceServices';
+import { createTestProviders } from '../../../../test/providers';
 import { SectionMarkdown } from './SectionMarkdown';
 
 async function renderMarkdown(markdown: string) {
-  const services = createFakeServices();
-  await renderAsync(
-    <ServicesContext value={services}>
-      <ToastProvider>
-        <ConfirmProvider>
-          <SectionMarkdown markdown={markdown} />
-        </ConfirmProvider>
-      </ToastProvider>
-    </ServicesContext>,
-  );
+  const { services, wrapper } = createTestProviders();
+  await renderAsync(<SectionMarkdown markdown={markdown} />, { wrapper });
   return services;
 }
 

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { buildIncident } from '../../../../dev/fake-api/builders';
 import { buildCity, buildCountry } from '../../../../dev/fake-api/destinationBuilders';
-import { fillField, launchApp, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
-import { buildTripTo, NAIROBI } from '../../../../test/builders/trips';
+import { buildTripTo, NAIROBI } from '../../../../dev/fake-api/tripBuilders';
+import {
+  fillField,
+  findButton,
+  launchApp,
+  openMenuItem,
+  pressButton,
+  pressByRole,
+} from '../../../../test/app';
 import { returnToForeground } from '../../../../test/device';
 import { MAX_REPLY_BYTES } from '../../../api/eviction';
 import type { City, Country } from '../../../api/generated/types.gen';
@@ -131,7 +138,7 @@ describe('Country Detail', () => {
 
     await pressButton(/2 active incidents/);
 
-    expect(await screen.findByRole('button', { name: /^Airport closed/ })).toBeOnTheScreen();
+    expect(await findButton(/^Airport closed/)).toBeOnTheScreen();
   });
 
   it('names the most severe incident before the list is opened', async () => {
@@ -150,7 +157,7 @@ describe('Country Detail', () => {
 
     await pressButton('Create alert profile here');
 
-    expect(await screen.findByRole('button', { name: 'Country: Kenya' })).toBeOnTheScreen();
+    expect(await findButton('Country: Kenya')).toBeOnTheScreen();
   });
 
   it('says so when the page does not fit in the cache', async () => {

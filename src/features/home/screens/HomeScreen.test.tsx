@@ -1,14 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildAlert, buildIncident } from '../../../../dev/fake-api/builders';
-import { createTestApp, launchApp, pressButton } from '../../../../test/app';
+import {
+  createTestApp,
+  findButton,
+  launchApp,
+  pressButton,
+  type AppSetup,
+} from '../../../../test/app';
 import { returnToForeground, setOnline } from '../../../../test/device';
 
-const findRiskCard = () => screen.findByRole('button', { name: /^Country risk: Kenya/ });
+const findRiskCard = () => findButton(/^Country risk: Kenya/);
 
-async function createAppWithLocation(setup?: Parameters<typeof createTestApp>[0]) {
-  const app = await createTestApp(setup);
-  app.services.location.permission.status = 'granted';
-  return app;
+function createAppWithLocation(setup?: AppSetup) {
+  return createTestApp({ locationPermission: 'granted', ...setup });
 }
 
 describe('local risk', () => {
@@ -28,8 +32,18 @@ describe('local risk', () => {
     app.services.location.permission.status = 'denied';
     await returnToForeground();
 
-    await screen.findByRole('button', { name: 'Allow location' });
+    await findButton('Allow location');
     await waitFor(() => expect(app.user.location).toBeUndefined());
+  });
+
+  it('shows "Location unavailable" when the position request never settles', async () => {
+    const app = await createAppWithLocation();
+    app.services.location.getPosition.mockReturnValue(new Promise(() => {}));
+
+    await app.launch();
+
+    await screen.findByText('Locating…');
+    expect(await screen.findByText('Location unavailable')).toBeOnTheScreen();
   });
 
   it('retries an unavailable position', async () => {
@@ -56,7 +70,7 @@ describe('local risk', () => {
 
   it('uploads the location after a reconnect', async () => {
     await launchApp();
-    await screen.findByRole('button', { name: 'Use my location' });
+    await findButton('Use my location');
     await setOnline(false);
     await pressButton('Use my location');
     await screen.findByText('Waiting for a connection');
@@ -88,7 +102,7 @@ describe('Near you', () => {
 
     await app.launch();
 
-    expect(await screen.findByRole('button', { name: /^Unread. Road closed/ })).toBeOnTheScreen();
+    expect(await findButton(/^Unread. Road closed/)).toBeOnTheScreen();
   });
 
   it('hides distances offline', async () => {
@@ -131,7 +145,7 @@ describe('quick actions', () => {
   it('counts unread alerts', async () => {
     await launchApp({ alerts: [buildAlert(buildIncident()), buildAlert(buildIncident())] });
 
-    expect(await screen.findByRole('button', { name: '2 unread. Alerts' })).toBeOnTheScreen();
+    expect(await findButton('2 unread. Alerts')).toBeOnTheScreen();
   });
 
   it('dials the assistance number without its spaces', async () => {
@@ -179,7 +193,7 @@ describe('quick actions', () => {
 
     await launchApp({ account: buildAccount({ entitlements }) });
 
-    await screen.findByRole('button', { name: /^Destinations/ });
+    await findButton(/^Destinations/);
     expect(screen.queryByText(/Assistance|Device tracking/)).not.toBeOnTheScreen();
   });
 });

@@ -21,6 +21,14 @@ it('names the distance and the matched profile', async () => {
   expect(screen.getByText('2 km from you · Matched your profile “Kenya”')).toBeOnTheScreen();
 });
 
+it('dials the assistance centre', async () => {
+  const { app } = await openIncident();
+
+  await pressButton('Call assistance');
+
+  expect(app.services.links.openUrl).toHaveBeenCalledWith('tel:+442079460000');
+});
+
 it('shows a withdrawn incident with no current advice', async () => {
   await openIncident({ status: 'closed', closureReason: 'retracted' });
 

@@ -4,6 +4,7 @@ import MapView from 'react-native-maps';
 import { buildAlert, buildIncident } from '../../../../dev/fake-api/builders';
 import {
   createTestApp,
+  findButton,
   launchApp,
   openMenuItem,
   pressButton,
@@ -27,8 +28,6 @@ async function openMap(incidents: Incident[]) {
   await launchApp({ incidents });
   await openMenuItem('Map');
 }
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 it('shows the last 7 days by default', async () => {
   await openMap([buildRecentIncident({ ageDays: 6 }), buildRecentIncident({ ageDays: 8 })]);
@@ -96,9 +95,10 @@ it('centres "Show on map" on an incident that is older than the window', async (
 });
 
 it("returns to the user's position with the recentre button", async () => {
-  const app = await createTestApp({ incidents: [buildRecentIncident({ lat: 51.5, lon: -0.1 })] });
-  app.services.location.permission.status = 'granted';
-  await app.launch();
+  await launchApp({
+    incidents: [buildRecentIncident({ lat: 51.5, lon: -0.1 })],
+    locationPermission: 'granted',
+  });
   await openMenuItem('Map');
   await screen.findByRole('img', { name: 'Your location' });
   await pressButton('Show incidents');
@@ -110,9 +110,7 @@ it("returns to the user's position with the recentre button", async () => {
 });
 
 it('shows no user dot or recentre button when location is denied', async () => {
-  const app = await createTestApp({ incidents: [buildRecentIncident()] });
-  app.services.location.permission.status = 'denied';
-  await app.launch();
+  await launchApp({ incidents: [buildRecentIncident()], locationPermission: 'denied' });
 
   await openMenuItem('Map');
 
@@ -121,8 +119,10 @@ it('shows no user dot or recentre button when location is denied', async () => {
 });
 
 it('shows pins and then "Location unavailable" when the position request never settles', async () => {
-  const app = await createTestApp({ incidents: [buildRecentIncident()] });
-  app.services.location.permission.status = 'granted';
+  const app = await createTestApp({
+    incidents: [buildRecentIncident()],
+    locationPermission: 'granted',
+  });
   app.services.location.getPosition.mockReturnValue(new Promise(() => {}));
   await app.launch();
 

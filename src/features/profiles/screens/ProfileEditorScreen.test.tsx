@@ -1,23 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../../dev/fake-api/builders';
 import { buildCity } from '../../../../dev/fake-api/destinationBuilders';
-import {
-  createTestApp,
-  fillField,
-  openMenuItem,
-  pressButton,
-  pressByRole,
-} from '../../../../test/app';
+import { fillField, launchApp, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
 import { setOnline } from '../../../../test/device';
 import { FAKE_MAP_PRESS_POINT } from '../../../../test/fakes/MapSurface';
 import type { Profile } from '../../../api/generated/types.gen';
 import { RADIUS_STOPS_KM } from '../radius';
 
-async function launchWithNotifications(profiles: Profile[] = []) {
-  const app = await createTestApp({ profiles });
-  app.services.notifications.permission.status = 'granted';
-  await app.launch();
-  return app;
+function launchWithNotifications(profiles: Profile[] = []) {
+  return launchApp({ profiles, notificationPermission: 'granted' });
 }
 
 async function openEditor(profile?: Profile) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { buildProfile } from '../../../../dev/fake-api/builders';
-import { createTestApp, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
+import { launchApp, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
 import { setOnline } from '../../../../test/device';
 import type { Profile } from '../../../api/generated/types.gen';
 import type { Permission } from '../../../services/permission';
@@ -10,10 +10,11 @@ jest.mock('expo-haptics');
 
 const AROUND_ME = { name: 'Around me', areaType: 'current_location', radiusKm: 50 } as const;
 
-async function openProfiles(profiles: Profile[], locationStatus: Permission['status'] = 'denied') {
-  const app = await createTestApp({ profiles });
-  app.services.location.permission.status = locationStatus;
-  await app.launch();
+async function openProfiles(
+  profiles: Profile[],
+  locationPermission: Permission['status'] = 'denied',
+) {
+  const app = await launchApp({ profiles, locationPermission });
   await openMenuItem('Alert Profiles');
   await screen.findByText(`${profiles.length} of 20`);
   return app;
@@ -36,7 +37,7 @@ it('saves a toggled profile', async () => {
 it('moves the toggle before the server answers', async () => {
   const profile = buildProfile();
   const { api } = await openProfiles([profile]);
-  api.overrideRoute(`PATCH /profiles/${profile.id}`, () => {});
+  api.holdRoute(`PATCH /profiles/${profile.id}`);
 
   await pressByRole('switch', 'Kenya');
 
@@ -55,14 +56,24 @@ it('rolls the toggle back with a message when the server fails', async () => {
   expect(await screen.findByRole('switch', { name: 'Kenya', checked: true })).toBeOnTheScreen();
 });
 
-it('deletes a profile with a haptic after confirmation', async () => {
+it('deletes a profile after confirmation', async () => {
   const { user } = await openProfiles([buildProfile()]);
 
   requestDeletion();
   await pressButton('Delete');
 
   await waitFor(() => expect(user.profiles).toEqual([]));
-  expect(notificationAsync).toHaveBeenCalled();
+});
+
+it('gives haptic feedback on a deletion', async () => {
+  await openProfiles([buildProfile()]);
+  jest.mocked(notificationAsync).mockClear();
+
+  requestDeletion();
+  await pressButton('Delete');
+
+  await screen.findByText('No alert profiles yet');
+  expect(notificationAsync).toHaveBeenCalledWith('warning');
 });
 
 it('keeps a profile when the deletion is cancelled', async () => {
@@ -71,7 +82,8 @@ it('keeps a profile when the deletion is cancelled', async () => {
   requestDeletion();
   await pressButton('Cancel');
 
-  expect(await screen.findByText('1 of 20')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Delete “Kenya”?')).not.toBeOnTheScreen());
+  expect(screen.getByText('1 of 20')).toBeOnTheScreen();
 });
 
 it('restores a profile whose deletion fails', async () => {

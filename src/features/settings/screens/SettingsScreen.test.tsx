@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createRecipientApp } from '../../../../test/alerts';
-import { openMenuItem, pressButton, pressByRole } from '../../../../test/app';
+import { findButton, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
 import { returnToForeground, setOnline } from '../../../../test/device';
 import { TEST_DEVICE } from '../../../../test/fakes/notifications';
 
@@ -69,17 +69,29 @@ it('links a permission to the system settings', async () => {
   expect(services.links.openSystemSettings).toHaveBeenCalled();
 });
 
-it('wipes the cache at once on an offline sign-out, and revokes on reconnection', async () => {
-  const { api } = await openSettings();
-  await setOnline(false);
+describe('an offline sign-out', () => {
+  async function signOutOffline() {
+    const app = await openSettings();
+    await setOnline(false);
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await findButton('Sign in');
+    return app;
+  }
 
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
-  expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringMatching(/^reply:/));
+  it('wipes the cache at once', async () => {
+    await signOutOffline();
 
-  await setOnline(true);
-  await waitFor(() => expect(api.state.userByToken.size).toBe(0));
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringMatching(/^reply:/));
+  });
+
+  it('revokes the session when the connection returns', async () => {
+    const { api } = await signOutOffline();
+
+    await setOnline(true);
+
+    await waitFor(() => expect(api.state.userByToken.size).toBe(0));
+  });
 });
 
 describe('device registration', () => {

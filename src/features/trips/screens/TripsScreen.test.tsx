@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildProfile, buildSegment, buildTrip } from '../../../../dev/fake-api/builders';
+import { buildProfile } from '../../../../dev/fake-api/builders';
 import { buildCity, buildCountry } from '../../../../dev/fake-api/destinationBuilders';
 import type { FakeUser } from '../../../../dev/fake-api/state';
+import {
+  buildSegment,
+  buildTrip,
+  buildTripTo,
+  KIGALI,
+  NAIROBI,
+} from '../../../../dev/fake-api/tripBuilders';
 import { launchApp, openMenuItem, pressButton, pressByRole } from '../../../../test/app';
-import { buildTripTo, KIGALI, NAIROBI } from '../../../../test/builders/trips';
 import { setOnline } from '../../../../test/device';
 
 const pastTrip = buildTripTo([NAIROBI], {

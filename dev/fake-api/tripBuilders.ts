@@ -1,6 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { buildSegment, buildTrip } from '../../dev/fake-api/builders';
-import type { Trip, TripCity } from '../../src/api/generated/types.gen';
+import type { Trip, TripCity, TripSegment } from '../../src/api/generated/types.gen';
+
+export function buildSegment(overrides: Partial<TripSegment> = {}): TripSegment {
+  return {
+    type: 'flight',
+    fromText: 'London',
+    toText: 'Nairobi',
+    startAt: '2099-03-12T10:05:00.000Z',
+    endAt: '2099-03-12T18:40:00.000Z',
+    cityId: overrides.city?.id ?? null,
+    city: null,
+    originCity: null,
+    ...overrides,
+  };
+}
+
+export function buildTrip(overrides: Partial<Trip> = {}): Trip {
+  return {
+    id: randomUUID(),
+    title: 'East Africa supplier visits',
+    startDate: '2099-03-12',
+    endDate: '2099-03-18',
+    activeUntil: '2099-03-18T21:00:00.000Z',
+    segments: [buildSegment()],
+    ...overrides,
+  };
+}
 
 function buildTripCity(
   name: string,
