@@ -14,14 +14,14 @@ export function createRecipientApp(setup?: AppSetup) {
 /** Stores an incident revision and its unread alert. Returns its socket event and push, unsent. */
 export function storeTestAlert({ api, user }: TestApp, overrides: Partial<Incident> = {}) {
   const incident = buildIncident(overrides);
-  const { id: incidentId, revision, threatLevel } = incident;
+  const { id: incidentId, revision, status, threatLevel } = incident;
   const earlierAlert = user.alerts.find((item) => item.incidentId === incidentId);
   const alert = buildAlert(incident, earlierAlert && { id: earlierAlert.id });
   user.alerts = [alert, ...user.alerts.filter((item) => item !== earlierAlert)];
   api.state.incidents = [incident, ...api.state.incidents.filter(({ id }) => id !== incidentId)];
 
   const text = buildPushText(incident);
-  const data = { incidentId, revision, threatLevel };
+  const data = { incidentId, revision, status, threatLevel };
   return {
     incident,
     alert,

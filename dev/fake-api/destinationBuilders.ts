@@ -15,6 +15,7 @@ const SHARED_FIELDS = {
   revision: 1,
   updatedAt: '2027-03-14T03:40:00.000Z',
   levelProvenance: PROVENANCE,
+  hasAnalystLevel: false,
   raisedAdvisoryLevel: null,
   emergencyNumbers: [{ service: 'Police', number: '999' }],
 };
@@ -62,7 +63,6 @@ export function buildCity({ name = 'Nairobi', ...overrides }: Partial<City> = {}
     timeZone: 'Africa/Nairobi',
     currencyCode: 'KES',
     mainAirportCode: 'NBO',
-    hasAnalystLevel: false,
     ...overrides,
   };
 }

@@ -21,9 +21,17 @@ export function Chevron() {
   return <Icon name="chevron-right" color={useTheme().colors.outline} />;
 }
 
+interface IconTileProps {
+  name: IconName;
+  tone?: Tone;
+  /** Gives the tile a threat level's colours instead of those of `tone`. */
+  level?: number;
+}
+
 /** A coloured icon on a pale tile of the same hue. */
-export function IconTile({ name, tone = 'primary' }: { name: IconName; tone?: Tone }) {
-  const { fill, text } = useTheme().tones[tone];
+export function IconTile({ name, tone = 'primary', level }: IconTileProps) {
+  const { tones, getLevelColors } = useTheme();
+  const { fill, text } = level === undefined ? tones[tone] : getLevelColors(level);
   return (
     <View style={[styles.tile, { backgroundColor: fill }]}>
       <Icon name={name} color={text} />

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PushText } from '../api/generated/types.gen';
+import type { AlertEvent } from '../api/generated/types.gen';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -14,10 +14,7 @@ export type RootStackParamList = {
   CityDetail: { cityId: string };
   Alerts: undefined;
   /** `push` is shown when the incident itself cannot be loaded. */
-  IncidentDetail: {
-    incidentId: string;
-    push?: PushText & { threatLevel: number; revision: number };
-  };
+  IncidentDetail: { incidentId: string; push?: Omit<AlertEvent, 'incidentId'> };
   Map: undefined;
   IncidentOnMap: { incidentId: string };
   Profiles: undefined;

@@ -67,6 +67,7 @@ export function createDestinationRouter(state: FakeState): Router {
     };
     Object.assign(destination.sections, patch.sections);
     Object.assign(destination, revision);
+    if (patch.riskLevel !== undefined) destination.hasAnalystLevel = patch.riskLevel !== null;
     response.json(revision);
   });
 

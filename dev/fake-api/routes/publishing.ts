@@ -37,7 +37,7 @@ export function createPublishingRouter(
         ...user.alerts.filter((item) => item !== alert),
       ];
     }
-    emitAlert({ incidentId, revision, threatLevel, ...buildPushText(incident) });
+    emitAlert({ incidentId, revision, status, threatLevel, ...buildPushText(incident) });
   }
 
   router.post('/incidents', (request, response) => {

@@ -34,11 +34,8 @@ export function isCity(destination: Country | City): destination is City {
 }
 
 export function getContentValues(destination: Country | City): ContentValues {
-  const hasAnalystLevel = isCity(destination)
-    ? destination.hasAnalystLevel
-    : destination.levelProvenance.origin === 'analyst';
   return {
-    riskLevel: hasAnalystLevel ? destination.riskLevel : null,
+    riskLevel: destination.hasAnalystLevel ? destination.riskLevel : null,
     isLevelConfirmed: false,
     confirmedSections: [],
     ...destination.sections,

@@ -1,4 +1,5 @@
 import { revalidateLogic, useSelector } from '@tanstack/react-form';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorCode } from '../../api/errors';
@@ -70,6 +71,7 @@ export function useContentEditor(initialDestination: Country | City) {
 
     const isEditedSinceSubmit = listChangedKeys(values, form.state.values).length > 0;
     if (isEditedSinceSubmit) return rebaseForm(values, EARLIER_PUBLICATION_NOTICE);
+    void notificationAsync(NotificationFeedbackType.Success);
     showSuccess('Changes published', destination.name);
     closeAfterSave();
   }

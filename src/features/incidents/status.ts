@@ -1,13 +1,8 @@
-import type { ClosureReason, IncidentSummary, PushText } from '../../api/generated/types.gen';
+import type { ClosureReason, IncidentSummary } from '../../api/generated/types.gen';
 import { formatRecentTime } from '../../format/time';
 
 export function describeClosure(closureReason: ClosureReason | null): string {
   return closureReason === 'retracted' ? 'Withdrawn' : 'Closed';
-}
-
-/** A push carries no status, but the server starts a closure's title with one of these words. */
-export function isClosurePush({ title }: PushText): boolean {
-  return /^(Closed|Withdrawn): /.test(title);
 }
 
 /** "Updated 09:34", "Closed" or "Withdrawn". The update's date shows if it differs from the incident's. */

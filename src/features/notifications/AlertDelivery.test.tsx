@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { createRecipientApp, storeTestAlert, waitUntilConnected } from '../../../test/alerts';
-import { fillField, pressButton, signIn } from '../../../test/app';
+import { fillField, findButton, pressButton, signIn } from '../../../test/app';
 import { setAppState, setOnline } from '../../../test/device';
+import { Icon } from '../../components/Icon';
+import { lightColors, lightLevels } from '../../theme/colors';
 
 jest.mock('expo-haptics');
 
@@ -27,6 +29,21 @@ describe('in an open app', () => {
 
     expect(await screen.findByText(incident.facts)).toBeOnTheScreen();
   });
+
+  it.each([
+    ['published', "its level's colour", lightLevels.high.text],
+    ['closed', 'no level colour', lightColors.primary],
+  ] as const)(
+    'gives the toast of a %s incident %s',
+    async (status, _description, expectedColor) => {
+      const app = await launchConnectedApp();
+
+      app.api.emitAlert(storeTestAlert(app, { status }).event);
+
+      const icon = within(await findButton(TOAST_NAME)).UNSAFE_getByType(Icon);
+      expect(icon.props.color).toBe(expectedColor);
+    },
+  );
 
   it('announces a revision once when it comes by socket and by push', async () => {
     const app = await launchConnectedApp();

@@ -31,7 +31,12 @@ export function useIncomingAlerts(): void {
     showToast({
       title: event.title,
       message: event.body,
-      leading: <IconTile name="bell-ring-outline" />,
+      leading: (
+        <IconTile
+          name="bell-ring-outline"
+          level={event.status === 'closed' ? undefined : event.threatLevel}
+        />
+      ),
       onPress: () => openAlert(event),
     });
     void notificationAsync(NotificationFeedbackType.Warning);

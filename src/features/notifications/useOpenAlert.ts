@@ -8,12 +8,9 @@ export function useOpenAlert() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
-  return ({ incidentId, title, body, threatLevel, revision }: AlertEvent) => {
+  return ({ incidentId, ...push }: AlertEvent) => {
     // An earlier revision may already be on screen, in which case navigating refetches nothing.
     dispatch(refetchAlerts());
-    navigation.navigate('IncidentDetail', {
-      incidentId,
-      push: { title, body, threatLevel, revision },
-    });
+    navigation.navigate('IncidentDetail', { incidentId, push });
   };
 }

@@ -87,7 +87,7 @@ it('replaces cached advice with the text of a newer push offline', async () => {
 it('shows no threat level for a closure that is known only from its push', async () => {
   const { app, incident } = await openIncident();
   await setOnline(false);
-  const { push } = storeTestAlert(app, { ...incident, revision: 2 });
+  const { push } = storeTestAlert(app, { ...incident, revision: 2, status: 'closed' });
 
   await app.services.notifications.tapPush({ ...push, title: 'Closed: Protest' });
 

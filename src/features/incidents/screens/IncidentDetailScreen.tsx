@@ -20,7 +20,6 @@ import { IncidentSkeleton } from '../components/IncidentSkeleton';
 import { LocationCard } from '../components/LocationCard';
 import { UpdatesCard } from '../components/UpdatesCard';
 import { getIncidentUrl } from '../endpoints';
-import { isClosurePush } from '../status';
 import { useLatestIncident } from '../useLatestIncident';
 
 export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
@@ -39,7 +38,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
           <StaleDataBanner query={query} />
           <IncidentHeading
             title={push.title}
-            threatLevel={isClosurePush(push) ? undefined : push.threatLevel}
+            threatLevel={push.status === 'closed' ? undefined : push.threatLevel}
           />
           <Card title="Latest alert">
             <Text selectable>{push.body}</Text>
