@@ -75,6 +75,23 @@ it.each([200, 401])("treats a portal's HTML page with status %i as unreachable",
   expect(result.error).toEqual({ code: 'unreachable' });
 });
 
+it.each([
+  [0, 'unreachable'],
+  [15_000, 'timeout'],
+])('reports a connection that fails after %i ms as %s', async (elapsedMs, expectedCode) => {
+  const { api, store } = await createTestStore();
+  const clock = jest.spyOn(Date, 'now');
+  api.overrideRoute('GET /countries/KE', ({ socket }) => {
+    clock.mockReturnValue(Date.now() + elapsedMs);
+    socket.destroy();
+  });
+
+  const result = await store.dispatch(loadKenya());
+  clock.mockRestore();
+
+  expect(result.error).toEqual({ code: expectedCode });
+});
+
 describe('a reply that arrives after the session has changed', () => {
   async function createSwitchingStore() {
     const { api, store } = await createTestStore();

@@ -52,6 +52,7 @@ export function createApiClient(apiUrl: string) {
       cachedReply?: ApiReply,
     ): Promise<ApiResult> {
       const { schema, headers, ...config } = request;
+      const startTimeMs = Date.now();
       try {
         const response = await http.request({
           ...config,
@@ -66,7 +67,10 @@ export function createApiClient(apiUrl: string) {
           : parseResponse(response, schema);
       } catch (error) {
         if (!isAxiosError(error)) throw error;
-        return { error: { code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable' } };
+        // Android reports a timeout as a network error, so there only the elapsed time tells.
+        const isTimeout =
+          error.code === AxiosError.ETIMEDOUT || Date.now() - startTimeMs >= REQUEST_TIMEOUT_MS;
+        return { error: { code: isTimeout ? 'timeout' : 'unreachable' } };
       }
     },
   };

@@ -1,5 +1,14 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { floatingShadow, radii, spacing, useTheme } from '../theme';
@@ -20,6 +29,13 @@ interface SheetProps {
 export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+  // A Modal stays above every screen, so it would hide the incident of a tapped notification.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
   const sheetStyle = {
     backgroundColor: colors.surface,
     marginTop: insets.top + spacing.gutter,

@@ -2,8 +2,14 @@ import { utc } from '@date-fns/utc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 const MINUTE_MS = 60_000;
+
+/** An older phone lacks newer zones, such as Europe/Kyiv, and formatting in one throws. */
+export function isTimeZoneSupported(timeZone: string): boolean {
+  return !Number.isNaN(getTimezoneOffset(timeZone));
+}
 
 function getOffsetMinutes(time: Date, timeZone: string): number {
   const offset = formatInTimeZone(time, timeZone, 'xx'); // For example, -0330.

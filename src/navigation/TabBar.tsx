@@ -39,11 +39,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const isNarrow = useIsNarrowWindow(state.routes.length * NARROW_TAB_WIDTH);
 
   return (
-    <LinearGradient
-      colors={[`${colors.background}00`, colors.background]}
-      locations={[0, 0.6]}
-      style={[styles.container, { paddingBottom: insets.bottom + BAR_MARGIN }]}
-    >
+    <View style={[styles.container, { paddingBottom: insets.bottom + BAR_MARGIN }]}>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <View
         role="tablist"
         style={[
@@ -80,7 +81,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           );
         })}
       </View>
-    </LinearGradient>
+    </View>
   );
 }
 
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     ...floatingShadow,
     width: '100%',

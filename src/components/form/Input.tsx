@@ -42,6 +42,8 @@ export function Input({
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
+        // iOS moves a multiline input above the keyboard only if it grows instead of scrolling.
+        scrollEnabled={!props.multiline}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

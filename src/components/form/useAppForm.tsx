@@ -5,6 +5,7 @@ import {
   type AnyFormApi,
   type StandardSchemaV1Issue,
 } from '@tanstack/react-form';
+import { Keyboard } from 'react-native';
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
 import { Field } from './Field';
@@ -22,6 +23,13 @@ export function getFieldError(field: AnyFieldApi): string | undefined {
 /** Sets every field at once, and clears their errors. */
 export function replaceFormValues(form: AnyFormApi, values: object): void {
   form.reset(values, { keepDefaultValues: true });
+}
+
+/** TanStack Form's own `handleSubmit` starts a second submission while one runs. */
+export async function submitForm(form: AnyFormApi): Promise<void> {
+  if (form.state.isSubmitting) return;
+  Keyboard.dismiss();
+  await form.handleSubmit();
 }
 
 function TextField({ hint, ...props }: InputProps & { hint?: string }) {
@@ -57,7 +65,7 @@ function SubmitButton(props: Omit<ButtonProps, 'onPress'>) {
   return (
     <form.Subscribe selector={(state) => state.isSubmitting}>
       {(isSubmitting) => (
-        <Button isBusy={isSubmitting} onPress={() => form.handleSubmit()} {...props} />
+        <Button isBusy={isSubmitting} onPress={() => submitForm(form)} {...props} />
       )}
     </form.Subscribe>
   );

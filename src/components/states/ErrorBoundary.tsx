@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { Screen } from '../Screen';
+import { ScrollContent } from '../ScrollContent';
 import { EmptyState } from './EmptyState';
 
 interface ErrorBoundaryProps {
@@ -22,16 +23,18 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <EmptyState
-          icon="alert-circle-outline"
-          title="Something went wrong"
-          message="Your alerts and profiles are safe. Restart Farwatch to carry on."
-          action={{
-            label: 'Restart',
-            icon: 'refresh',
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="alert-circle-outline"
+            title="Something went wrong"
+            message="Your alerts and profiles are safe. Restart Farwatch to carry on."
+            action={{
+              label: 'Restart',
+              icon: 'refresh',
+              onPress: () => this.setState({ hasError: false }),
+            }}
+          />
+        </ScrollContent>
       </Screen>
     );
   }

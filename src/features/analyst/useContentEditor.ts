@@ -1,7 +1,6 @@
 import { revalidateLogic, useSelector } from '@tanstack/react-form';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { getErrorCode } from '../../api/errors';
 import type { City, Country } from '../../api/generated/types.gen';
 import { replaceFormValues, useAppForm } from '../../components/form/useAppForm';
@@ -61,7 +60,6 @@ export function useContentEditor(initialDestination: Country | City) {
   }
 
   async function saveValues(values: ContentValues): Promise<void> {
-    Keyboard.dismiss();
     setError(undefined);
     const result = await updateContent({ ...target, ...buildContentPatch(destination, values) });
     if (getErrorCode(result.error) === 'stale_revision') {

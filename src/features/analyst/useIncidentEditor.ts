@@ -1,10 +1,9 @@
 import { revalidateLogic, useSelector } from '@tanstack/react-form';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { getErrorCode } from '../../api/errors';
 import type { Incident, IncidentPreview } from '../../api/generated/types.gen';
-import { replaceFormValues, useAppForm } from '../../components/form/useAppForm';
+import { replaceFormValues, submitForm, useAppForm } from '../../components/form/useAppForm';
 import { useDiscardPrompt } from '../../components/form/useDiscardPrompt';
 import { useToast } from '../../components/ToastProvider';
 import {
@@ -130,12 +129,11 @@ export function useIncidentEditor(initialIncident: Incident | undefined) {
     hasChanges,
     isPublishing,
 
-    async submitForm(action: IncidentValues['action']) {
+    async submitAction(action: IncidentValues['action']) {
       if (form.state.isSubmitting) return;
-      Keyboard.dismiss();
       setError(undefined);
       form.setFieldValue('action', action);
-      await form.handleSubmit();
+      await submitForm(form);
     },
 
     async publishValues(values: IncidentValues) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildAccount } from '../../../dev/fake-api/builders';
 import { createTestApp, fillField, launchApp, pressButton, signIn } from '../../../test/app';
 
@@ -130,6 +130,19 @@ describe('forgot password', () => {
     expect(api.listRequests('POST /auth/forgot')).toMatchObject([
       { body: { email: 'traveller@example.com' } },
     ]);
+  });
+
+  it('ignores the return key while the request runs', async () => {
+    const { api } = await launchApp({ isSignedIn: false });
+    const releaseRequests = api.holdRoute('POST /auth/forgot');
+    await requestResetLink();
+    await screen.findByRole('button', { name: 'Send reset link', busy: true });
+
+    await fireEventAsync(screen.getByLabelText('E-mail address'), 'submitEditing');
+    releaseRequests();
+
+    await screen.findByRole('heading', { name: 'Check your e-mail' });
+    expect(api.listRequests('POST /auth/forgot')).toHaveLength(1);
   });
 
   it('reports a refused request', async () => {

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { createRecipientApp, storeTestAlert, waitUntilConnected } from '../../../test/alerts';
-import { fillField, findButton, pressButton, signIn } from '../../../test/app';
+import { fillField, findButton, openMenuItem, pressButton, signIn } from '../../../test/app';
 import { setAppState, setOnline } from '../../../test/device';
 import { Icon } from '../../components/Icon';
 import { lightColors, lightLevels } from '../../theme/colors';
@@ -163,6 +163,21 @@ describe('a tapped push', () => {
     await app.services.notifications.tapPush(update.push);
 
     expect(await screen.findByText('Crowds grew.')).toBeOnTheScreen();
+  });
+
+  it('closes a sheet that would cover the incident', async () => {
+    const app = await launchConnectedApp();
+    await openMenuItem('Map');
+    await pressButton('Map legend');
+    await screen.findByText('Group of incidents');
+    const { incident, push } = storeTestAlert(app);
+
+    await app.services.notifications.tapPush(push);
+
+    await screen.findByText(incident.facts);
+    expect(
+      screen.queryByText('Group of incidents', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('leads through Sign-in to the incident', async () => {

@@ -42,6 +42,18 @@ it('adds no local time for another zone with the same offset', () => {
   expect(describeSegment(flight, 'Europe/Istanbul').end).toBe('Arrives 12 Mar 21:40 (GMT+3)');
 });
 
+it.each([
+  ['flight', { end: 'Arrives 12 Mar 18:40 (GMT)' }],
+  ['hotel', { start: '12 Mar' }],
+] as const)(
+  'uses the device’s zone for a %s in a zone that the phone lacks',
+  (type, expectedText) => {
+    const city = { ...TOKYO, timeZone: 'Asia/Unknown' };
+
+    expect(describeSegment({ ...flight, type, city }, 'Europe/London')).toMatchObject(expectedText);
+  },
+);
+
 it('dates a hotel stay by the hotel’s calendar', () => {
   const hotel = buildSegment({
     type: 'hotel',

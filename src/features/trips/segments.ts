@@ -1,7 +1,13 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { SegmentType, Trip, TripCity, TripSegment } from '../../api/generated/types.gen';
 import { formatCount } from '../../format/text';
-import { countDaysBetween, formatInZone, formatLocalTime, getLocalDate } from '../../format/time';
+import {
+  countDaysBetween,
+  formatInZone,
+  formatLocalTime,
+  getLocalDate,
+  isTimeZoneSupported,
+} from '../../format/time';
 import { formatDateRange } from './tripDates';
 
 const NAME_BY_TYPE: Record<SegmentType, string> = {
@@ -21,7 +27,8 @@ interface SegmentText {
 /** The time in the device's zone, followed by the time in `city` if that differs. */
 function describeTime(time: string, city: TripCity | null, timeZone: string): string {
   const deviceTime = formatLocalTime(time, timeZone);
-  if (!city || formatLocalTime(time, city.timeZone) === deviceTime) return deviceTime;
+  if (!city || !isTimeZoneSupported(city.timeZone)) return deviceTime;
+  if (formatLocalTime(time, city.timeZone) === deviceTime) return deviceTime;
 
   const isSameDate = getLocalDate(time, city.timeZone) === getLocalDate(time, timeZone);
   const cityTime = formatInZone(time, city.timeZone, isSameDate ? 'HH:mm' : 'd MMM HH:mm');
@@ -43,7 +50,8 @@ function getDestinationName({ city, toText }: TripSegment): string {
 
 /** Nights are booked by the hotel's calendar, so its dates do not shift with the device's zone. */
 function describeHotel(segment: TripSegment, timeZone: string): SegmentText {
-  const hotelTimeZone = segment.city?.timeZone ?? timeZone;
+  const { city } = segment;
+  const hotelTimeZone = city && isTimeZoneSupported(city.timeZone) ? city.timeZone : timeZone;
   const checkInDate = getLocalDate(segment.startAt, hotelTimeZone);
   const checkOutDate = getLocalDate(segment.endAt, hotelTimeZone);
   const nightCount = countDaysBetween(checkInDate, checkOutDate);

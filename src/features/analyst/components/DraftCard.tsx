@@ -58,15 +58,15 @@ export function DraftCard({ draft }: { draft: AnalystIncident }) {
       <View style={[styles.bar, { backgroundColor: fill }]}>
         <View style={[styles.bar, { backgroundColor: solid, width: `${age.progress * 100}%` }]} />
       </View>
-      <Row align="stretch" style={styles.actions}>
+      <Row wrap align="stretch" style={styles.actions}>
         <Button
           label="Continue"
           accessibilityLabel={`Continue ${draft.title}`}
           icon="pencil-outline"
           variant="tonal"
           isCompact
+          isFlexible
           onPress={() => navigation.navigate('IncidentEditor', { incidentId: draft.id })}
-          style={styles.fill}
         />
         <Button
           label="Delete"

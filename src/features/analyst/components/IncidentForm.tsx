@@ -1,4 +1,5 @@
 import { useSelector } from '@tanstack/react-form';
+import { StyleSheet } from 'react-native';
 import type { Incident } from '../../../api/generated/types.gen';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
@@ -72,7 +73,8 @@ export function IncidentForm({ initialIncident }: { initialIncident: Incident | 
       label="Save draft"
       variant="link"
       isBusy={pendingAction === 'saveDraft'}
-      onPress={() => editor.submitForm('saveDraft')}
+      onPress={() => editor.submitAction('saveDraft')}
+      style={styles.saveDraft}
     />
   );
   const footer = (
@@ -83,7 +85,7 @@ export function IncidentForm({ initialIncident }: { initialIncident: Incident | 
         icon="eye-outline"
         isBusy={pendingAction === 'publish'}
         isDisabled={isUpdate && !editor.hasChanges}
-        onPress={() => editor.submitForm('publish')}
+        onPress={() => editor.submitAction('publish')}
       />
     </>
   );
@@ -164,3 +166,6 @@ export function IncidentForm({ initialIncident }: { initialIncident: Incident | 
     </Screen>
   );
 }
+
+// Large text wraps the label, which leaves room for the title.
+const styles = StyleSheet.create({ saveDraft: { maxWidth: '40%' } });

@@ -8,6 +8,7 @@ import { StaleDataBanner } from '../../../components/states/QueryState';
 import { CardListSkeleton } from '../../../components/states/Skeleton';
 import { VirtualList } from '../../../components/VirtualList';
 import { formatNumber } from '../../../format/text';
+import { useNextPageLoader } from '../../../hooks/useNextPageLoader';
 import { usePolling } from '../../../hooks/usePolling';
 import { spacing } from '../../../theme';
 import { IncidentCard } from '../../incidents/components/IncidentCard';
@@ -48,6 +49,7 @@ interface IncidentListProps {
 /** The latest live incident always shows its report. A tap shows the report of any other. */
 export function IncidentList({ state, banner, onCloseIncident }: IncidentListProps) {
   const query = useListAnalystIncidentsInfiniteQuery(state, usePolling());
+  const loadNextPage = useNextPageLoader(query);
   const [expandedId, setExpandedId] = useState<string>();
   if (!query.data) return <ConsoleFallback query={query} skeleton={<CardListSkeleton />} />;
 
@@ -92,7 +94,7 @@ export function IncidentList({ state, banner, onCloseIncident }: IncidentListPro
         ItemSeparatorComponent={CardSeparator}
         ListFooterComponent={query.isFetchingNextPage ? <CardListSkeleton cardCount={1} /> : null}
         ListFooterComponentStyle={styles.footer}
-        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        onEndReached={loadNextPage}
         onRefresh={query.refetch}
       />
     </>

@@ -4,11 +4,14 @@ import { Platform, type TextInput } from 'react-native';
 import { Field } from '../../../components/form/Field';
 import { getFieldError } from '../../../components/form/useAppForm';
 import { Column, Row } from '../../../components/Layout';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { spacing } from '../../../theme';
 import { PointPicker } from '../../map/components/PointPicker';
 import { formatPoint, parsePoint, splitCoordinatePair, type PointText } from '../coordinates';
 import type { IncidentFormApi } from '../useIncidentEditor';
 import { SuggestedCountryField } from './SuggestedCountryField';
+
+const MIN_FIELD_WIDTH = 100;
 
 const COORDINATE_INPUT_PROPS = {
   // iOS's numeric keypads have no minus sign.
@@ -21,6 +24,7 @@ export function LocationFields({ form }: { form: IncidentFormApi }) {
   const point = parsePoint(useSelector(form.store, ({ values }) => values.point));
   const threatLevel = useSelector(form.store, ({ values }) => values.threatLevel);
   const longitudeInput = useRef<TextInput>(null);
+  const fieldStyle = useWrappingStyle(MIN_FIELD_WIDTH);
 
   function setPoint({ lat, lon }: PointText) {
     form.setFieldValue('point.lat', lat);
@@ -44,8 +48,8 @@ export function LocationFields({ form }: { form: IncidentFormApi }) {
           onChange={(tappedPoint) => setPoint(formatPoint(tappedPoint))}
         />
       </Field>
-      <Row gap={spacing.cardGap} align="flex-start">
-        <Column flex={1}>
+      <Row wrap gap={spacing.cardGap} align="flex-start">
+        <Column style={fieldStyle}>
           <form.AppField name="point.lat">
             {(field) => (
               <field.TextField
@@ -59,7 +63,7 @@ export function LocationFields({ form }: { form: IncidentFormApi }) {
             )}
           </form.AppField>
         </Column>
-        <Column flex={1}>
+        <Column style={fieldStyle}>
           <form.AppField name="point.lon">
             {(field) => (
               <field.TextField

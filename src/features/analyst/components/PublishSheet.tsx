@@ -38,13 +38,13 @@ export function PublishSheet({
   const footer = (
     <>
       <SubmitStatus error={error} />
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Button
           label="Back"
           variant="tonal"
+          isFlexible
           isDisabled={isPublishing}
           onPress={onClose}
-          style={styles.backButton}
         />
         <Button
           label="Publish"
@@ -95,6 +95,5 @@ export function PublishSheet({
 
 const styles = StyleSheet.create({
   push: { padding: 14, borderRadius: radii.card },
-  backButton: { flexGrow: 1 },
   publishButton: { flexGrow: 3 },
 });

@@ -10,10 +10,13 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatRecentTime } from '../../../format/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { useTimeZone } from '../../../store/hooks';
 import { useTheme } from '../../../theme';
 import { describeIncidentStatus } from '../../incidents/status';
 import { DeliveryStats } from './DeliveryStats';
+
+const MIN_BUTTON_WIDTH = 100;
 
 function describeLatestRevision(incident: AnalystIncident, timeZone: string): string {
   if (incident.status === 'updated') return `Update ${incident.updateCount}`;
@@ -31,6 +34,7 @@ export function ReportCard({ incident, onCloseIncident }: ReportCardProps) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const updateTime = formatRecentTime(incident.updatedAt, timeZone, useCurrentTime());
+  const buttonStyle = useWrappingStyle(MIN_BUTTON_WIDTH);
   const { id: incidentId, title } = incident;
 
   return (
@@ -55,7 +59,7 @@ export function ReportCard({ incident, onCloseIncident }: ReportCardProps) {
       </Touchable>
       <DeliveryStats incidentId={incidentId} />
       {incident.status !== 'closed' && (
-        <Row align="stretch">
+        <Row wrap align="stretch">
           <Button
             label="Update"
             accessibilityLabel={`Update ${title}`}
@@ -63,7 +67,7 @@ export function ReportCard({ incident, onCloseIncident }: ReportCardProps) {
             variant="tonal"
             isCompact
             onPress={() => navigation.navigate('IncidentEditor', { incidentId })}
-            style={styles.fill}
+            style={buttonStyle}
           />
           <Button
             label="Close"
@@ -72,7 +76,7 @@ export function ReportCard({ incident, onCloseIncident }: ReportCardProps) {
             variant="tonal"
             isCompact
             onPress={onCloseIncident}
-            style={styles.fill}
+            style={buttonStyle}
           />
         </Row>
       )}

@@ -111,5 +111,4 @@ export function SectionEditor({
   );
 }
 
-// A long section scrolls inside its input, which keeps the caret above the keyboard.
-const styles = StyleSheet.create({ input: { height: 260 } });
+const styles = StyleSheet.create({ input: { minHeight: 260 } });

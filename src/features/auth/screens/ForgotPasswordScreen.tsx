@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { describeError } from '../../../api/errors';
 import { ErrorBanner } from '../../../components/Banner';
-import { useAppForm } from '../../../components/form/useAppForm';
+import { submitForm, useAppForm } from '../../../components/form/useAppForm';
 import { EmptyState } from '../../../components/states/EmptyState';
 import type { AuthStackParamList } from '../../../navigation/routes';
 import { AuthFormIntro, AuthFormLayout } from '../components/AuthFormLayout';
@@ -55,7 +55,7 @@ export function ForgotPasswordScreen({
             {...EMAIL_INPUT_PROPS}
             autoFocus
             enterKeyHint="send"
-            onSubmitEditing={() => form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

@@ -1,5 +1,6 @@
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useAppDispatch } from '../../../store/hooks';
 import { signOut } from '../session';
@@ -16,12 +17,14 @@ export function SessionErrorScreen({ message, onRetry }: SessionErrorScreenProps
     <Screen
       footer={<Button label="Sign out" variant="tonal" onPress={() => dispatch(signOut())} />}
     >
-      <EmptyState
-        icon="account-alert-outline"
-        title="Couldn't open your account"
-        message={message}
-        action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon="account-alert-outline"
+          title="Couldn't open your account"
+          message={message}
+          action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { revalidateLogic } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { describeError } from '../../../api/errors';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { useAppForm } from '../../../components/form/useAppForm';
+import { submitForm, useAppForm } from '../../../components/form/useAppForm';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -30,7 +30,6 @@ export function SignInScreen() {
     validationLogic: revalidateLogic(),
     validators: { onDynamic: signInSchema },
     onSubmit: async ({ value: { email, password } }) => {
-      Keyboard.dismiss();
       setErrorMessage(undefined);
       await dispatch(signInWithPassword(email.trim(), password)).catch((error: unknown) =>
         setErrorMessage(describeError(error)),
@@ -66,7 +65,7 @@ export function SignInScreen() {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"
-            onSubmitEditing={() => form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
             trailing={
               <IconButton
                 icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

@@ -3,7 +3,7 @@ import { revalidateLogic } from '@tanstack/react-form';
 import { useState } from 'react';
 import { describeError } from '../../../api/errors';
 import { ErrorBanner } from '../../../components/Banner';
-import { useAppForm } from '../../../components/form/useAppForm';
+import { submitForm, useAppForm } from '../../../components/form/useAppForm';
 import type { AuthStackParamList } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
 import { AuthFormIntro, AuthFormLayout } from '../components/AuthFormLayout';
@@ -52,7 +52,7 @@ export function SingleSignOnScreen({
             placeholder="company.com"
             autoFocus
             enterKeyHint="go"
-            onSubmitEditing={() => form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { Sheet } from '../../../components/Sheet';
 import { QueryFallback } from '../../../components/states/QueryState';
 import { Skeleton, SkeletonRows } from '../../../components/states/Skeleton';
@@ -32,14 +33,16 @@ export function DestinationPickerSheet({
       {destinations ? (
         <SearchableList searchLabel={searchLabel} destinations={destinations} onSelect={onSelect} />
       ) : (
-        <QueryFallback
-          query={query}
-          skeleton={
-            <Skeleton>
-              <SkeletonRows rowCount={6} />
-            </Skeleton>
-          }
-        />
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          <QueryFallback
+            query={query}
+            skeleton={
+              <Skeleton>
+                <SkeletonRows rowCount={6} />
+              </Skeleton>
+            }
+          />
+        </ScrollView>
       )}
     </Sheet>
   );

@@ -3,15 +3,19 @@ import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { formatClockTime } from '../../../format/time';
+import { formatClockTime, isTimeZoneSupported } from '../../../format/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useOpenLink } from '../../../hooks/useOpenLink';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { useTheme } from '../../../theme';
+
+const MIN_FACT_WIDTH = 60;
 
 function Fact({ icon, value, label }: { icon: IconName; value: string; label: string }) {
   const { colors } = useTheme();
+  const widthStyle = useWrappingStyle(MIN_FACT_WIDTH);
   return (
-    <Column accessible flex={1} align="center">
+    <Column accessible align="center" style={widthStyle}>
       <Icon name={icon} color={colors.primary} />
       <Text variant="bodyStrong">{value}</Text>
       <Text variant="metadata" align="center">
@@ -29,8 +33,10 @@ export function QuickFacts({ city }: { city: City }) {
 
   return (
     <>
-      <Row align="flex-start">
-        <Fact icon="clock-outline" value={formatClockTime(now, timeZone)} label="Local time" />
+      <Row wrap align="flex-start">
+        {isTimeZoneSupported(timeZone) && (
+          <Fact icon="clock-outline" value={formatClockTime(now, timeZone)} label="Local time" />
+        )}
         {mainAirportCode && <Fact icon="airplane" value={mainAirportCode} label="Airport" />}
         {currencyCode && <Fact icon="cash" value={currencyCode} label="Currency" />}
       </Row>

@@ -194,6 +194,13 @@ describe('City Detail', () => {
     expect(services.links.openUrl).toHaveBeenCalledWith('tel:999');
   });
 
+  it('omits the local time in a zone that the phone lacks', async () => {
+    await openCity({ timeZone: 'Africa/Unknown' });
+
+    await screen.findByText('Airport');
+    expect(screen.queryByText('Local time')).not.toBeOnTheScreen();
+  });
+
   it('links to its country', async () => {
     await openCity();
 

@@ -1,18 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconTile, type IconName } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { radii, useTheme, type Tone } from '../../../theme';
 
-const MIN_TILE_WIDTH = 136;
-
-/** Grows with the text size, so that large text wraps the tiles into one column. */
-export function useTileWidthStyle() {
-  const { fontScale } = useWindowDimensions();
-  return { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1), flexGrow: 1, flexShrink: 1 };
-}
+export const MIN_TILE_WIDTH = 136;
 
 export interface ActionTileProps {
   icon: IconName;
@@ -26,7 +21,7 @@ export interface ActionTileProps {
 
 export function ActionTile({ icon, tone, title, subtitle, isStacked, onPress }: ActionTileProps) {
   const { colors } = useTheme();
-  const widthStyle = useTileWidthStyle();
+  const widthStyle = useWrappingStyle(MIN_TILE_WIDTH);
   const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable

@@ -3,12 +3,13 @@ import { Column, Row } from '../../../components/Layout';
 import { useToast } from '../../../components/ToastProvider';
 import { formatNumber } from '../../../format/text';
 import { useOpenLink } from '../../../hooks/useOpenLink';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { spacing } from '../../../theme';
 import { useAccount } from '../../account/AccountProvider';
 import { useUnreadCount } from '../../alerts/useUnreadCount';
 import { RoundAssistanceButton } from '../../assistance/RoundAssistanceButton';
 import { CONTACT_ADMINISTRATOR_MESSAGE } from '../../assistance/useAssistance';
-import { ActionTile, useTileWidthStyle, type ActionTileProps } from './ActionTile';
+import { ActionTile, MIN_TILE_WIDTH, type ActionTileProps } from './ActionTile';
 
 const TILE_COUNT_WITH_ASSISTANCE = 2;
 const TILE_COUNT_WITHOUT_ASSISTANCE = 4;
@@ -64,7 +65,7 @@ function useTiles(): ActionTileProps[] {
 export function QuickActions() {
   const { entitlements } = useAccount();
   const tiles = useTiles();
-  const tileWidthStyle = useTileWidthStyle();
+  const tileWidthStyle = useWrappingStyle(MIN_TILE_WIDTH);
 
   if (!entitlements.assistance) {
     return (

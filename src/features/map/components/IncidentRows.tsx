@@ -70,7 +70,7 @@ export function IncidentRows({
       ListHeaderComponent={header}
       hasDividers
       scrollEnabled={isScrollEnabled}
-      onRefresh={isScrollEnabled ? onRefresh : undefined}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -26,7 +26,9 @@ export function RadiusField({ radiusKm, onChange }: RadiusFieldProps) {
     >
       <View style={styles.control}>
         <Slider
-          aria-label="Radius"
+          // The native slider is no View, so React Native does not translate its aria-* props.
+          accessibilityLabel="Radius"
+          accessibilityValue={{ text: radiusText }}
           aria-valuetext={radiusText}
           accessibilityUnits="kilometres"
           accessibilityIncrements={RADIUS_STOPS_KM.map(String)}
