@@ -72,6 +72,7 @@ export function Button({
   if (!onPress) return <View style={buttonStyle}>{content}</View>;
   return (
     <Touchable
+      hasRipple={variant !== 'link'}
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}

@@ -1,4 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactNode } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { typography, useTheme } from '../theme';
 
 interface TextProps extends NativeTextProps {
@@ -6,6 +8,7 @@ interface TextProps extends NativeTextProps {
   /** Defaults to the secondary text colour for `metadata` and `sectionLabel`. */
   color?: string;
   align?: 'center' | 'right';
+  children: ReactNode;
 }
 
 /** Titles start large, so they grow less than body text when the user enlarges text. */
@@ -17,7 +20,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const isTitle = typography[variant].fontSize >= typography.sheetTitle.fontSize;
   const textColor = color ?? (isSecondary ? colors.secondaryText : colors.text);
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_SCALE : undefined}
       style={[typography[variant], { color: textColor, textAlign: align }, style]}
       {...props}

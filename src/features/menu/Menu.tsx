@@ -71,6 +71,7 @@ function MenuRow({
 
   return (
     <Touchable
+      hasRipple
       role="menuitem"
       aria-label={badgeCount > 0 ? `${item.label}, ${badgeCount} unread` : item.label}
       onPress={openRoute}

@@ -33,6 +33,7 @@ export function AdvisoryCard({ advisory }: { advisory: Advisory }) {
 
   return (
     <Touchable
+      hasRipple
       role="link"
       accessibilityHint="Opens the full advisory"
       onPress={() => openLink(advisory.url)}

@@ -32,7 +32,11 @@ export function CityStrip({ country }: { country: Country }) {
         contentContainerStyle={styles.tiles}
       >
         {cities.length > MAX_TILE_COUNT && (
-          <Touchable onPress={() => setIsSheetOpen(true)} style={[tileStyle, styles.searchTile]}>
+          <Touchable
+            hasRipple
+            onPress={() => setIsSheetOpen(true)}
+            style={[tileStyle, styles.searchTile]}
+          >
             <Icon name="magnify" size={24} color={colors.primary} />
             <Text variant="metadataStrong" color={colors.primary}>
               All {cities.length} cities
@@ -41,6 +45,7 @@ export function CityStrip({ country }: { country: Country }) {
         )}
         {cities.slice(0, MAX_TILE_COUNT).map((city) => (
           <Touchable
+            hasRipple
             key={city.id}
             aria-label={`${city.name}. ${describeLevel(city.riskLevel)}`}
             onPress={() => openDestination(city)}

@@ -13,6 +13,7 @@ function CallButton({ service, number }: EmergencyNumber) {
   const { dialNumber } = useOpenLink();
   return (
     <Touchable
+      hasRipple
       aria-label={`Call ${service}, ${number}`}
       onPress={() => dialNumber(number)}
       style={[styles.button, { backgroundColor: fill }]}

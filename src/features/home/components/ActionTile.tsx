@@ -25,6 +25,7 @@ export function ActionTile({ icon, tone, title, subtitle, isStacked, onPress }: 
   const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable
+      hasRipple
       aria-label={`${title}. ${subtitle}`}
       onPress={onPress}
       style={[

@@ -48,6 +48,7 @@ export function IncidentCard({
 
   return (
     <Touchable
+      hasRipple
       aria-label={labelParts.filter(Boolean).join('. ')}
       onPress={onPress}
       style={[
