@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildAlert, buildIncident } from '../../../../dev/fake-api/builders';
+import { waitUntilConnected } from '../../../../test/alerts';
 import {
   createTestApp,
   findButton,
@@ -129,9 +130,10 @@ describe('Near you', () => {
   });
 
   it('retries after an error', async () => {
-    const app = await createAppWithLocation();
+    const app = await launchApp();
+    await waitUntilConnected(app);
     app.api.failRoute('GET /incidents/nearby');
-    await app.launch();
+    await pressButton('Use my location');
     await screen.findByText("Couldn't load nearby incidents");
 
     app.api.restoreRoute('GET /incidents/nearby');

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { buildAlert, buildIncident } from '../../../../dev/fake-api/builders';
+import { waitUntilConnected } from '../../../../test/alerts';
 import {
   createTestApp,
   findButton,
@@ -141,11 +142,13 @@ it('offers the last 30 days when the window is empty', async () => {
 });
 
 it('loads the incidents on Retry after a failure', async () => {
-  const { api } = await launchApp({ incidents: [buildRecentIncident()] });
-  api.failRoute('GET /incidents');
+  const app = await launchApp({ incidents: [buildRecentIncident()] });
+  // The refetch that follows the socket's connection would make Retry busy.
+  await waitUntilConnected(app);
+  app.api.failRoute('GET /incidents');
   await openMenuItem('Map');
   await screen.findByText("Couldn't load incidents");
-  api.restoreRoute('GET /incidents');
+  app.api.restoreRoute('GET /incidents');
 
   await pressButton('Retry');
 
