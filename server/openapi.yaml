@@ -1099,6 +1099,11 @@ components:
           type: array
           maxItems: 14
           items: { $ref: '#/components/schemas/SectionKey' }
+        restoredSections:
+          description: Sections that return to their baseline and imported text.
+          type: array
+          maxItems: 14
+          items: { $ref: '#/components/schemas/SectionKey' }
     ContentRevision:
       type: object
       required: [revision, riskLevel, updatedAt]

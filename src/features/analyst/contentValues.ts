@@ -16,6 +16,7 @@ export type ContentValues = SectionEdits & {
   /** The analyst keeps `riskLevel` in spite of a raised advisory. */
   isLevelConfirmed: boolean;
   confirmedSections: SectionKey[];
+  restoredSections: SectionKey[];
 };
 
 const sectionSchema = v.message(vSectionText, ({ type }) =>
@@ -27,6 +28,7 @@ export const contentSchema: v.GenericSchema<ContentValues> = v.object({
   riskLevel: v.nullable(v.number()),
   isLevelConfirmed: v.boolean(),
   confirmedSections: v.array(vSectionKey),
+  restoredSections: v.array(vSectionKey),
 });
 
 export function isCity(destination: Country | City): destination is City {
@@ -38,6 +40,7 @@ export function getContentValues(destination: Country | City): ContentValues {
     riskLevel: destination.hasAnalystLevel ? destination.riskLevel : null,
     isLevelConfirmed: false,
     confirmedSections: [],
+    restoredSections: [],
     ...destination.sections,
   };
 }
@@ -48,22 +51,24 @@ export function buildContentPatch(
   values: ContentValues,
 ): ContentPatch {
   const changes = pickChanges(getContentValues(destination), values);
-  const { riskLevel, isLevelConfirmed, confirmedSections, ...sections } = changes;
+  const { riskLevel, isLevelConfirmed, confirmedSections, restoredSections, ...sections } = changes;
   return {
     revision: destination.revision,
     riskLevel: isLevelConfirmed ? values.riskLevel : riskLevel,
     sections,
     confirmedSections,
+    restoredSections,
   };
 }
 
-/** Also drops the confirmation of a section or level that changed after the analyst read it. */
+/** Also drops the decision to confirm or restore what changed after the analyst read it. */
 export function mergeContentChanges(conflict: Conflict<ContentValues>): ContentValues {
   const remoteKeys = listChangedKeys(conflict.base, conflict.remote);
-  const { isLevelConfirmed, confirmedSections } = conflict.local;
+  const { isLevelConfirmed, confirmedSections, restoredSections } = conflict.local;
   return {
     ...mergeChanges(conflict),
     isLevelConfirmed: isLevelConfirmed && !remoteKeys.includes('riskLevel'),
     confirmedSections: confirmedSections.filter((key) => !remoteKeys.includes(key)),
+    restoredSections: restoredSections.filter((key) => !remoteKeys.includes(key)),
   };
 }

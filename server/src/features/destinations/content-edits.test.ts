@@ -176,3 +176,12 @@ it('returns 404 for an unknown destination', async () => {
 
   expect(response.status).toBe(404);
 });
+
+it('restores an edited section to its composed text', async () => {
+  const original = await getCountry(server.database, 'LI');
+  await editTestContent(analyst, { countryCode: 'LI', sections: { security: 'Curfew.' } });
+
+  await editTestContent(analyst, { countryCode: 'LI', restoredSections: ['security'] });
+
+  expect((await getCountry(server.database, 'LI')).sections).toEqual(original.sections);
+});

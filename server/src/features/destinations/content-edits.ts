@@ -43,10 +43,11 @@ function getPage(database: Database, { countryCode, cityId }: ContentPatch): Pro
 
 function patchSections(
   page: Page,
-  { sections = {}, confirmedSections = [] }: ContentPatch,
+  { sections = {}, confirmedSections = [], restoredSections = [] }: ContentPatch,
   date: string,
 ): AnalystContent['sections'] {
   const analystSections = { ...page.analystContent.sections };
+  for (const key of restoredSections) delete analystSections[key];
   for (const key of [...confirmedSections, ...(Object.keys(sections) as SectionKey[])]) {
     const currentText = page.sections[key];
     if (currentText === undefined) {

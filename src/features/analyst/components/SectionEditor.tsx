@@ -26,16 +26,32 @@ interface SectionState {
   error: string | undefined;
   isEdited: boolean;
   isConfirmed: boolean;
+  isRestored: boolean;
   isReviewed: boolean | undefined;
 }
 
 function describeSectionState(state: SectionState): { summary: string; tone: Tone } {
   if (state.error) return { summary: state.error, tone: 'danger' };
   if (state.isEdited) return { summary: 'Edited, not published yet', tone: 'primary' };
+  if (state.isRestored) return { summary: 'Restored, not published yet', tone: 'primary' };
   if (state.isConfirmed) return { summary: 'Confirmed, not published yet', tone: 'primary' };
   return state.isReviewed
     ? { summary: 'Reviewed', tone: 'success' }
     : { summary: 'Needs review', tone: 'neutral' };
+}
+
+/** Whether the form's list `listName` contains `key`, and a setter for that. */
+function useSectionFlag(
+  form: ContentFormApi,
+  listName: 'confirmedSections' | 'restoredSections',
+  key: SectionKey,
+) {
+  const isListed = useSelector(form.store, ({ values }) => values[listName].includes(key));
+  const setIsListed = (value: boolean) =>
+    form.setFieldValue(listName, (keys) =>
+      value ? [...keys, key] : keys.filter((otherKey) => otherKey !== key),
+    );
+  return [isListed, setIsListed] as const;
 }
 
 interface SectionEditorProps {
@@ -53,9 +69,8 @@ export function SectionEditor({
   section: { key, title, icon },
 }: SectionEditorProps) {
   const field = useField({ form, name: key });
-  const isConfirmed = useSelector(form.store, ({ values }) =>
-    values.confirmedSections.includes(key),
-  );
+  const [isConfirmed, setIsConfirmed] = useSectionFlag(form, 'confirmedSections', key);
+  const [isRestored, setIsRestored] = useSectionFlag(form, 'restoredSections', key);
   const [mode, setMode] = useState<Mode>('preview');
 
   const markdown = field.state.value ?? '';
@@ -66,14 +81,9 @@ export function SectionEditor({
     error,
     isEdited,
     isConfirmed,
+    isRestored,
     isReviewed: provenance?.isReviewed,
   });
-
-  function setIsConfirmed(value: boolean) {
-    form.setFieldValue('confirmedSections', (keys) =>
-      value ? [...keys, key] : keys.filter((otherKey) => otherKey !== key),
-    );
-  }
 
   return (
     <Accordion title={title} summary={summary} leading={<IconTile name={icon} tone={tone} />}>
@@ -105,6 +115,14 @@ export function SectionEditor({
             value={isConfirmed}
             onChange={setIsConfirmed}
           />
+          {provenance.origin === 'analyst' && (
+            <ToggleRow
+              title="Restore the original"
+              subtitle="Replaces this text with the baseline and imported advice."
+              value={isRestored}
+              onChange={setIsRestored}
+            />
+          )}
         </Column>
       )}
     </Accordion>

@@ -96,3 +96,19 @@ it("keeps both analysts' sections after a conflict", async () => {
     etiquette: 'Shake hands.',
   });
 });
+
+it('restores a section that an analyst edited', async () => {
+  const { api } = await openContentTab();
+  await editSecuritySection('Curfew.');
+  await publishChanges();
+  await pressButton('Dismiss');
+  await pressButton(/Kenya/);
+  await pressButton(/Security overview/);
+
+  await pressByRole('switch', 'Restore the original');
+  await publishChanges();
+
+  expect(api.listRequests('PATCH /content')[1]?.body).toMatchObject({
+    restoredSections: ['security'],
+  });
+});
