@@ -11,6 +11,7 @@ import { startLiveChannel } from './features/live/channel.js';
 import { createMetricsApp } from './features/metrics/app.js';
 import { createMetrics, type Metrics } from './features/metrics/metrics.js';
 import type { PushGateway } from './features/push/gateway.js';
+import { trackConnections } from './http/connections.js';
 import { createExpressServer } from './http/express-server.js';
 import { startWorkers } from './jobs/workers.js';
 import { OperatorError } from './operator-error.js';
@@ -48,24 +49,22 @@ export async function startServer({ config, logger, pushGateway, ...appOptions }
 
   const httpServer = runsApi ? createExpressServer(createApp(context, appOptions)) : createServer();
   const liveChannel = await startLiveChannel(context, httpServer);
+  const drainConnections = trackConnections(httpServer);
   const port = runsApi ? await bindServer(httpServer, config.HOST, config.PORT) : undefined;
 
   const workerPools = defineWorkerPools({ ...context, liveChannel, metrics });
   const workers = runsWorkers ? startWorkers(config.DATABASE_URL, logger, workerPools) : undefined;
   const cleanup = runsWorkers ? startCleanup(context) : undefined;
 
-  async function stop(): Promise<void> {
-    // A proxy's busy keep-alive connection would otherwise hold the HTTP server open.
-    httpServer.prependListener('request', (_request, response) => {
-      response.setHeader('Connection', 'close');
-    });
+  async function stopServer(): Promise<void> {
     // Jobs in progress still need the channel, the gateway and the database.
     await Promise.all([workers?.stop(), cleanup?.stop()]);
+    drainConnections();
     await liveChannel.stop();
     metricsListener?.server.close();
     pushGateway.close();
     await connection.pool.end();
   }
 
-  return { context, port, metricsPort: metricsListener?.port, stop };
+  return { context, port, metricsPort: metricsListener?.port, stop: stopServer };
 }

@@ -51,14 +51,14 @@ function startWorkerPool(options: WorkerPoolOptions, pool: pg.Pool, logger: Logg
   );
   let isRunning = true;
 
-  async function stop(): Promise<void> {
+  async function stopPool(): Promise<void> {
     if (isRunning) await Promise.allSettled([workerPool.gracefulShutdown()]);
   }
 
   workerPool.promise.catch((error: unknown) => logger.warn({ err: error }, 'Worker pool failed'));
   events.once('pool:gracefulShutdown', () => (isRunning = false));
-  events.once('worker:getJob:error', () => setImmediate(() => void stop()));
-  return { id: workerPool.id, options, isRunning: () => isRunning, stop };
+  events.once('worker:getJob:error', () => setImmediate(() => void stopPool()));
+  return { id: workerPool.id, options, isRunning: () => isRunning, stop: stopPool };
 }
 
 /** Runs the worker pools, replaces any that stop, and recovers the jobs of killed processes. */
