@@ -30,5 +30,7 @@ module.exports = {
     createProject('android'),
     { displayName: 'dev', roots: ['<rootDir>/dev'] },
   ],
+  // By default Jest leaves one core idle, which doubles its time on a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
