@@ -12,7 +12,6 @@ import { createMetricsApp } from './features/metrics/app.js';
 import { createMetrics, type Metrics } from './features/metrics/metrics.js';
 import type { PushGateway } from './features/push/gateway.js';
 import { trackConnections } from './http/connections.js';
-import { createExpressServer } from './http/express-server.js';
 import { startWorkers } from './jobs/workers.js';
 import { OperatorError } from './operator-error.js';
 import { defineWorkerPools } from './worker-pools.js';
@@ -47,7 +46,7 @@ export async function startServer({ config, logger, pushGateway, ...appOptions }
   const metrics = createMetrics(context.database);
   const metricsListener = await startMetricsListener(context, metrics);
 
-  const httpServer = runsApi ? createExpressServer(createApp(context, appOptions)) : createServer();
+  const httpServer = createServer(runsApi ? createApp(context, appOptions) : undefined);
   const liveChannel = await startLiveChannel(context, httpServer);
   const drainConnections = trackConnections(httpServer);
   const port = runsApi ? await bindServer(httpServer, config.HOST, config.PORT) : undefined;
