@@ -53,11 +53,13 @@ async function captureVariants(page: Page, name: string): Promise<void> {
   if (!NAME_FILTER.test(name)) return;
   const devTools = await page.context().newCDPSession(page);
   const images: Buffer[] = [];
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
   for (const { width, height, insets, colorScheme } of VARIANTS) {
-    await page.setViewportSize({ width, height });
+    // A render between the change and the next frame makes Chromium skip the scheme's change event.
     await page.emulateMedia({ colorScheme });
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.setViewportSize({ width, height });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     images.unshift(
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png` }),

@@ -91,6 +91,16 @@ export const DATA_CREDITS = [
     url: 'https://github.com/andreigec/koppen-climate-lookup',
   },
   {
+    name: 'world-countries',
+    description: 'Country names and regions, adapted. ODbL.',
+    url: 'https://github.com/mledoze/countries',
+  },
+  {
+    name: 'countries-list',
+    description: 'Currencies. MIT licence.',
+    url: 'https://github.com/annexare/Countries',
+  },
+  {
     name: 'Natural Earth',
     description: 'The globe’s coastlines. Public domain.',
     url: 'https://www.naturalearthdata.com/',
