@@ -1,5 +1,9 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as DefaultPaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 import type { Theme } from './theme';
 import { fontFamilies } from './typography';
 
@@ -7,7 +11,9 @@ import { fontFamilies } from './typography';
 export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
   const { primary, onPrimary, primaryContainer, surface } = colors;
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing that bundles all of Paper.
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal' } }),
     colors: {
       primary,
